@@ -1,0 +1,5 @@
+import type { EpochMs } from 'domain/calendar';
+
+export interface Clock {
+  now(): EpochMs;
+}

@@ -1,0 +1,15 @@
+import type { CrashReporter } from 'services/crashReporter/CrashReporter';
+
+export interface FakeCrashReporter extends CrashReporter {
+  errors: unknown[];
+}
+
+export function createFakeCrashReporter(): FakeCrashReporter {
+  const errors: unknown[] = [];
+  return {
+    errors,
+    captureError(error) {
+      errors.push(error);
+    },
+  };
+}

@@ -83,6 +83,16 @@ export function isRejectionReason(
   return REJECTION_REASONS.some(rejectionReason => rejectionReason === reason);
 }
 
+/** Whether the user's plan, not the recording, prevented a score. */
+export function isUnscoredReason(reason: FailureReason | null): boolean {
+  return reason === 'quota_exceeded' || reason === 'pro_required';
+}
+
+/** Whether the session has no result yet. */
+export function isPendingSession({ status }: Session): boolean {
+  return status !== 'scored' && status !== 'failed';
+}
+
 /** Orders sessions oldest first, identically on every device. */
 export function compareSessions(
   first: SessionMetadata,

@@ -32,6 +32,14 @@ export interface Subscription {
   proWillRenew: boolean;
 }
 
+export function getSubscription({
+  proStatus,
+  proExpiresAt,
+  proWillRenew,
+}: Subscription): Subscription {
+  return { proStatus, proExpiresAt, proWillRenew };
+}
+
 export interface User extends Profile, Subscription {
   id: string;
   email: string;

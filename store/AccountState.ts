@@ -44,6 +44,8 @@ export interface AccountData {
   goal: Goal | null;
   draws: DrawsByDate;
   sessions: SessionsById;
+  /** The date of each recently deleted scored session, which still uses that date's quota. */
+  deletedScoreDates: CalendarDate[];
   /** Derived from `draws` and `today`. */
   streak: Streak;
   /** Derived from `sessions`. */

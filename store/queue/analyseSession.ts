@@ -1,0 +1,175 @@
+import type { AnalyseResponse } from 'domain/api';
+import { addRejectedSession } from 'domain/draw';
+import type { MediaKind } from 'domain/media';
+import {
+  isRejectionReason,
+  type Session,
+  sessionMetadataSchema,
+  type SessionStatus,
+} from 'domain/session';
+
+import type { AccountContext } from '../account/AccountContext';
+import { cacheFeedback } from '../account/sessionContent';
+import {
+  changeDraw,
+  changeRecording,
+  changeSession,
+  omitKeys,
+  removeSessions,
+  requeueSession,
+} from '../account/stateChanges';
+import type { AccountState, LocalRecording } from '../AccountState';
+import { uploadFile } from './uploadFile';
+
+function setStatus(
+  { updateState }: AccountContext,
+  sessionId: string,
+  status: SessionStatus,
+): Promise<void> {
+  return updateState(state =>
+    changeSession(state, sessionId, { status, failureReason: null }),
+  );
+}
+
+/** Resolves to the kind of the file on the server, or null when that file is lost. */
+async function uploadAnalysisFile(
+  context: AccountContext,
+  sessionId: string,
+  recording: LocalRecording,
+  signal: AbortSignal,
+): Promise<MediaKind | null> {
+  const { services, store, updateState } = context;
+  if (
+    recording.analysisFile &&
+    recording.uploadedKinds.includes(recording.analysisFile.kind)
+  ) {
+    return recording.analysisFile.kind;
+  }
+
+  await setStatus(context, sessionId, 'uploading');
+  const analysisFile =
+    recording.analysisFile ??
+    (await services.mediaTools
+      .extractAudio(recording.file)
+      .catch(() => recording.file));
+  await updateState(state =>
+    changeRecording(state, sessionId, { analysisFile }),
+  );
+  try {
+    const isUploaded = await uploadFile(context, sessionId, analysisFile, {
+      signal,
+      onProgress: fraction =>
+        store.setState({ uploadProgress: { [sessionId]: fraction } }),
+    });
+    return isUploaded ? analysisFile.kind : null;
+  } finally {
+    store.setState(state => ({
+      uploadProgress: omitKeys(state.uploadProgress, [sessionId]),
+    }));
+  }
+}
+
+/** The result for a session whose media is neither on the phone nor on the server. */
+function createLostMediaResponse(session: Session): AnalyseResponse {
+  return {
+    status: 'failed',
+    session: { ...session, status: 'failed', failureReason: 'invalid_media' },
+  };
+}
+
+async function requestAnalysis(
+  context: AccountContext,
+  session: Session,
+  signal: AbortSignal,
+): Promise<AnalyseResponse> {
+  async function analyseSource(
+    sourceKind: MediaKind,
+  ): Promise<AnalyseResponse> {
+    if (signal.aborted) {
+      throw new Error('The job was aborted before analyseSession');
+    }
+    await setStatus(context, session.id, 'analysing');
+    const request = {
+      session: sessionMetadataSchema.parse(session),
+      sourceKind,
+    };
+    return context.callServer(() =>
+      context.services.api.call('analyseSession', request),
+    );
+  }
+
+  const recording = context.store.getState().recordings[session.id];
+  if (recording) {
+    const sourceKind = await uploadAnalysisFile(
+      context,
+      session.id,
+      recording,
+      signal,
+    );
+    return sourceKind
+      ? analyseSource(sourceKind)
+      : createLostMediaResponse(session);
+  }
+
+  // Another phone recorded the session, and uploaded either its audio or its video.
+  for (const sourceKind of new Set<MediaKind>(['audio', session.mediaKind])) {
+    const response = await analyseSource(sourceKind);
+    if (response.status !== 'media_missing') {
+      return response;
+    }
+  }
+  return createLostMediaResponse(session);
+}
+
+function applyResult(state: AccountState, session: Session): AccountState {
+  const next = changeSession(state, session.id, session);
+  const draw = state.draws[session.date];
+  return draw && isRejectionReason(session.failureReason)
+    ? changeDraw(next, addRejectedSession(draw, session.id))
+    : next;
+}
+
+function applyResponse(
+  state: AccountState,
+  sessionId: string,
+  response: AnalyseResponse,
+): AccountState {
+  switch (response.status) {
+    case 'scored':
+    case 'failed':
+      return applyResult(state, response.session);
+    case 'in_progress':
+      return state;
+    case 'consent_required':
+      return requeueSession(state, sessionId);
+    case 'media_missing':
+      return requeueSession(
+        changeRecording(state, sessionId, { uploadedKinds: [] }),
+        sessionId,
+      );
+    case 'deleted':
+      return removeSessions(state, [sessionId]);
+  }
+}
+
+/** Takes one session from wherever it stopped through upload and analysis, and stores the result. */
+export async function analyseSession(
+  context: AccountContext,
+  session: Session,
+  signal: AbortSignal,
+): Promise<AnalyseResponse> {
+  try {
+    const response = await requestAnalysis(context, session, signal);
+    if (response.status === 'scored') {
+      await cacheFeedback(context, response.feedback);
+    }
+    await context.updateState(state => ({
+      ...applyResponse(state, session.id, response),
+      isServerUnreachable: false,
+    }));
+    return response;
+  } catch (error) {
+    await context.updateState(state => requeueSession(state, session.id));
+    throw error;
+  }
+}

@@ -1,0 +1,148 @@
+import { CHALLENGES } from 'content/catalogue';
+import type { CalendarDate } from 'domain/calendar';
+import type { Challenge } from 'domain/challenge';
+import {
+  getRecordingAccess,
+  type RecordingAccess,
+} from 'domain/recordingAccess';
+import {
+  compareSessions,
+  isPendingSession,
+  isRejectionReason,
+  isUnscoredReason,
+  type Session,
+} from 'domain/session';
+import { findTargetSkill } from 'domain/speakingIndex';
+import { selectWheelChallenges } from 'domain/wheel';
+
+import type { AccountState, SessionsById } from './AccountState';
+
+const sortedSessionsCache = new WeakMap<SessionsById, Session[]>();
+
+/** Returns the same array until the sessions change. */
+export function selectSessionsNewestFirst({
+  sessions,
+}: Pick<AccountState, 'sessions'>): readonly Session[] {
+  const sorted =
+    sortedSessionsCache.get(sessions) ??
+    Object.values(sessions).sort(compareSessions).reverse();
+  sortedSessionsCache.set(sessions, sorted);
+  return sorted;
+}
+
+/** Returns a new array, newest first. It reads no session older than `date`. */
+export function selectSessionsOfDate(
+  state: Pick<AccountState, 'sessions'>,
+  date: CalendarDate,
+): Session[] {
+  const sessions = selectSessionsNewestFirst(state);
+  const olderIndex = sessions.findIndex(session => session.date < date);
+  return sessions
+    .slice(0, olderIndex < 0 ? undefined : olderIndex)
+    .filter(session => session.date === date);
+}
+
+/** What a screen shows for a session. */
+export type SessionPhase =
+  | 'consent_required'
+  /** Queued, with no connection to the server. */
+  | 'offline'
+  /** Queued or uploading. */
+  | 'uploading'
+  | 'analysing'
+  | 'scored'
+  /** `failureReason` is a RejectionReason: only a retake helps. */
+  | 'rejected'
+  /** The plan does not cover the session: "Saved, not scored". */
+  | 'unscored'
+  /** A retry can succeed. */
+  | 'failed';
+
+export function selectSessionPhase(
+  state: AccountState,
+  { status, failureReason }: Session,
+): SessionPhase {
+  if (status === 'scored') {
+    return 'scored';
+  }
+  if (status === 'failed') {
+    if (isRejectionReason(failureReason)) {
+      return 'rejected';
+    }
+    return isUnscoredReason(failureReason) ? 'unscored' : 'failed';
+  }
+  if (state.user.aiConsentAt === null) {
+    return 'consent_required';
+  }
+  if (!state.isOnline || (status === 'recorded' && state.isServerUnreachable)) {
+    return 'offline';
+  }
+  return status === 'analysing' ? 'analysing' : 'uploading';
+}
+
+/** Returns a new array with today's six segments; empty without a goal. */
+export function selectWheelSegments(
+  { user, goal, draws, speakingIndex, today }: AccountState,
+  isPro: boolean,
+): Challenge[] {
+  if (!goal) {
+    return [];
+  }
+  return selectWheelChallenges(CHALLENGES, {
+    scenarios: goal.scenarios,
+    isPro,
+    targetSkill: findTargetSkill(speakingIndex, goal.focusSkill),
+    difficulty: speakingIndex.difficulty,
+    previousDraws: Object.values(draws).filter(draw => draw.date < today),
+    seed: `${user.id}/${today}`,
+  });
+}
+
+export function selectRecordingAccess(
+  state: AccountState,
+  {
+    date,
+    isPro,
+    replacedSessionId,
+  }: { date: CalendarDate; isPro: boolean; replacedSessionId?: string },
+): RecordingAccess {
+  return getRecordingAccess({
+    isPro,
+    replacedSessionId,
+    sessions: selectSessionsOfDate(state, date),
+    deletedScoreCount: state.deletedScoreDates.filter(
+      deletedDate => deletedDate === date,
+    ).length,
+  });
+}
+
+/** Counts the recordings of this phone that are not fully uploaded or not yet analysed. */
+export function selectPendingUploadCount({
+  recordings,
+  sessions,
+}: AccountState): number {
+  return Object.entries(recordings).filter(
+    ([sessionId, { file, uploadedKinds }]) => {
+      const session = sessions[sessionId];
+      return (
+        !uploadedKinds.includes(file.kind) ||
+        (session !== undefined && isPendingSession(session))
+      );
+    },
+  ).length;
+}
+
+export function hasUnsentChanges({ outbox }: AccountState): boolean {
+  return Object.values(outbox).some(changes => Object.keys(changes).length > 0);
+}
+
+/** Whether this phone holds a recording, spin or deletion that the server lacks. */
+export function selectHasPendingWork(state: AccountState): boolean {
+  const { draft, outbox } = state;
+  return (
+    draft !== null ||
+    selectPendingUploadCount(state) > 0 ||
+    outbox.drawDates.length > 0 ||
+    outbox.deletedSessionIds.length > 0
+  );
+}

@@ -1,0 +1,44 @@
+import type { AccountContext } from '../account/AccountContext';
+import { recordWorkerError } from '../account/recordWorkerError';
+import type { Worker } from '../account/Worker';
+import { createSerialTask } from '../queue/createSerialTask';
+import { RetrySchedule } from '../queue/RetrySchedule';
+import { syncAccount } from './syncAccount';
+
+const RETRY_KEY = 'sync';
+
+export function createSyncWorker(
+  context: AccountContext,
+  onRetryDue: () => void,
+): Worker {
+  const retries = new RetrySchedule(onRetryDue);
+  let isStarted = false;
+
+  const run = createSerialTask(async () => {
+    if (!isStarted || !context.store.getState().isOnline) {
+      return;
+    }
+    retries.cancelTimers();
+    try {
+      await syncAccount(context);
+      retries.recordSuccess(RETRY_KEY);
+    } catch (error) {
+      if (isStarted) {
+        recordWorkerError(context, error);
+        retries.recordFailure(RETRY_KEY);
+      }
+    }
+  });
+
+  return {
+    run,
+    resetBackoff: () => retries.cancelTimers(),
+    start() {
+      isStarted = true;
+    },
+    stop() {
+      isStarted = false;
+      retries.cancelTimers();
+    },
+  };
+}

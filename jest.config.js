@@ -5,11 +5,14 @@ const createIgnorePatterns = packages => [
   `node_modules/(?!(.*/node_modules/)?(${packages.join('|')})/)`,
 ];
 
-const sharedConfig = { modulePathIgnorePatterns: ['<rootDir>/build/'] };
+const sharedConfig = {
+  modulePathIgnorePatterns: ['<rootDir>/(functions/)?build/'],
+};
 
 const nodeConfig = {
   ...sharedConfig,
   testEnvironment: 'node',
+  setupFiles: ['<rootDir>/dev/emulators/loopbackEnvironment.ts'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
   transformIgnorePatterns: createIgnorePatterns(['jose', 'pitchy']),
 };

@@ -1,0 +1,121 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from 'constants/theme/layout';
+import type { Palette } from 'constants/theme/palette';
+import { useBottomInset } from 'hooks/useBottomInset';
+import { useThemedStyles } from 'hooks/useTheme';
+
+import { BackgroundGradient } from './BackgroundGradient';
+
+/** The space below the caret that keeps the rest of a field and its error visible. */
+const FIELD_CLEARANCE = 64;
+
+interface ScreenProps {
+  /**
+   * `scroll`: the children scroll.
+   * `form`: they scroll, and the focused field and the footer stay above the keyboard.
+   * `fixed`: they fill the screen.
+   * `list`: they fill it without padding; the list applies the gutter and `useBottomInset`.
+   */
+  layout?: 'scroll' | 'form' | 'fixed' | 'list';
+  /** Pinned above the children. */
+  header?: ReactNode;
+  /** Pinned below the children. */
+  footer?: ReactNode;
+  /** The scroll view of the `scroll` layout. */
+  scrollRef?: Ref<ScrollView>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+export function Screen({
+  layout = 'scroll',
+  header,
+  footer,
+  scrollRef,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const paddedStyle = [
+    styles.content,
+    { paddingBottom: footer ? spacing.md : bottomInset },
+    contentStyle,
+  ];
+  const footerStyle = [styles.footer, { paddingBottom: bottomInset }];
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <BackgroundGradient />
+      {header}
+      {layout === 'scroll' && (
+        <ScrollView ref={scrollRef} contentContainerStyle={paddedStyle}>
+          {children}
+        </ScrollView>
+      )}
+      {layout === 'form' && (
+        <KeyboardAwareScrollView
+          bottomOffset={
+            Math.max(0, footerHeight - insets.bottom) + FIELD_CLEARANCE
+          }
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={paddedStyle}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      )}
+      {layout === 'fixed' && (
+        <View style={[styles.filling, paddedStyle]}>{children}</View>
+      )}
+      {layout === 'list' && (
+        <View style={[styles.filling, contentStyle]}>{children}</View>
+      )}
+      {footer &&
+        (layout === 'form' ? (
+          <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={footerStyle}
+          >
+            {footer}
+          </KeyboardStickyView>
+        ) : (
+          <View style={footerStyle}>{footer}</View>
+        ))}
+    </View>
+  );
+}
+
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.page },
+    filling: { flex: 1 },
+    content: {
+      flexGrow: 1,
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.sm,
+    },
+    footer: {
+      gap: spacing.sm,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.sm,
+      backgroundColor: colors.page,
+    },
+  });

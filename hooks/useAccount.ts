@@ -1,0 +1,24 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+
+import type { Account, AccountActions } from 'store/Account';
+import type { AccountState } from 'store/AccountState';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export const AccountContext = createContext<Account | null>(null);
+
+function useAccount(): Account {
+  return useRequiredContext(AccountContext, 'AccountContext');
+}
+
+/** `selector` must return a primitive or a stored reference; derive other values with `useMemo`. */
+export function useAccountState<Selection>(
+  selector: (state: AccountState) => Selection,
+): Selection {
+  return useStore(useAccount().store, selector);
+}
+
+export function useAccountActions(): AccountActions {
+  return useAccount().actions;
+}

@@ -1,0 +1,29 @@
+import { quantile, standardDeviation } from 'simple-statistics';
+
+import type { Frame } from './frames';
+
+/** One second of voiced audio. */
+const MIN_VOICED_FRAME_COUNT = 50;
+
+export function convertToSemitones(pitchHz: number): number {
+  return 12 * Math.log2(pitchHz);
+}
+
+export function getVoicedPitches(frames: readonly Frame[]): number[] {
+  return frames.flatMap(frame => frame.pitchHz ?? []);
+}
+
+/** Returns the standard deviation of pitch in semitones, or null when too few frames are voiced. */
+export function calculatePitchSd(frames: readonly Frame[]): number | null {
+  const pitches = getVoicedPitches(frames);
+  if (pitches.length < MIN_VOICED_FRAME_COUNT) {
+    return null;
+  }
+  // A range adapted to the speaker excludes octave errors and creak.
+  const minPitchHz = 0.75 * quantile(pitches, 0.25);
+  const maxPitchHz = 1.5 * quantile(pitches, 0.75);
+  const semitones = pitches
+    .filter(pitchHz => pitchHz >= minPitchHz && pitchHz <= maxPitchHz)
+    .map(convertToSemitones);
+  return Math.round(standardDeviation(semitones) * 100) / 100;
+}

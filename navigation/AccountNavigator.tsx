@@ -1,0 +1,55 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import { useAccountState } from 'hooks/useAccount';
+import { RestoringScreen } from 'src/auth/RestoringScreen';
+import { EditGoalsScreen } from 'src/onboarding/goals/EditGoalsScreen';
+import { GoalsScreen } from 'src/onboarding/goals/GoalsScreen';
+
+import { createLinking } from './linking';
+import { selectRootRoute } from './rootRoute';
+import type { StackParamList } from './routes';
+import { Stack, STACK_OPTIONS } from './Stack';
+import { useNavigationTheme } from './useNavigationTheme';
+import { useReminderPress } from './useReminderPress';
+
+export function AccountNavigator({ onReady }: { onReady: () => void }) {
+  const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<StackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  const rootRoute = useAccountState(selectRootRoute);
+  const linking = useMemo(() => createLinking(rootRoute), [rootRoute]);
+  const canPractise = rootRoute === 'Walkthrough' || rootRoute === 'Tabs';
+  useReminderPress(navigationRef, isReady && canPractise);
+
+  function handleReady() {
+    setIsReady(true);
+    onReady();
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={handleReady}
+    >
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+        {rootRoute === 'Restoring' && (
+          <Stack.Screen name="Restoring" component={RestoringScreen} />
+        )}
+        {rootRoute === 'Goals' && (
+          <Stack.Screen name="Goals" component={GoalsScreen} />
+        )}
+        {canPractise && (
+          <Stack.Group navigationKey={rootRoute}>
+            <Stack.Screen name="EditGoals" component={EditGoalsScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

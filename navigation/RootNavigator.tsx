@@ -1,0 +1,23 @@
+import { AccountContext } from 'hooks/useAccount';
+
+import { AccountNavigator } from './AccountNavigator';
+import { SignInNavigator } from './SignInNavigator';
+import { useLaunch } from './useLaunch';
+
+export function RootNavigator() {
+  const { appState, completeLaunch } = useLaunch();
+
+  switch (appState.status) {
+    case 'loading':
+      // The native splash screen covers the app.
+      return null;
+    case 'signed_out':
+      return <SignInNavigator onReady={completeLaunch} />;
+    case 'signed_in':
+      return (
+        <AccountContext value={appState.account}>
+          <AccountNavigator onReady={completeLaunch} />
+        </AccountContext>
+      );
+  }
+}

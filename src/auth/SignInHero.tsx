@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+
+import { Logo } from 'components/Logo';
+import { Panel } from 'components/Panel';
+import { Row } from 'components/Row';
+import { Text } from 'components/Text';
+import { IconWheel } from 'components/wheel/IconWheel';
+
+/** The fraction of the wheel's height that shows above the panel's bottom edge. */
+const VISIBLE_WHEEL_FRACTION = 0.74;
+
+/** Takes the height that the form leaves free, and sizes its wheel to fit. */
+export function SignInHero() {
+  const { t } = useTranslation();
+  const [wheelSize, setWheelSize] = useState(0);
+
+  function fitWheel({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    setWheelSize(
+      Math.min(layout.width, layout.height / VISIBLE_WHEEL_FRACTION),
+    );
+  }
+
+  return (
+    <Panel style={styles.panel}>
+      <Row>
+        <Logo size={34} isOnPrimary />
+        <Text variant="title" tone="onPrimary">
+          {t('appName')}
+        </Text>
+      </Row>
+      <View onLayout={fitWheel} style={styles.wheelArea}>
+        {wheelSize > 0 && (
+          <IconWheel
+            size={wheelSize}
+            style={[
+              styles.wheel,
+              { bottom: wheelSize * (VISIBLE_WHEEL_FRACTION - 1) },
+            ]}
+          />
+        )}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, maxHeight: 330, paddingBottom: 0 },
+  wheelArea: { flexGrow: 1, minHeight: 90, alignItems: 'center' },
+  wheel: { position: 'absolute' },
+});

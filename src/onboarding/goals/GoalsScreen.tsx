@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from 'components/Screen';
+import { Text } from 'components/Text';
+
+import { GoalFormFooter } from './GoalFormFooter';
+import { ScenarioPicker } from './ScenarioPicker';
+import { SkillPicker } from './SkillPicker';
+import { useGoalForm } from './useGoalForm';
+
+/** The navigator replaces this screen once the account has a goal. */
+export function GoalsScreen() {
+  const { t } = useTranslation(['goals', 'common']);
+  const form = useGoalForm();
+  return (
+    <Screen
+      footer={
+        <GoalFormFooter
+          form={form}
+          submitLabel={t('common:actions.continue')}
+        />
+      }
+    >
+      <Text role="heading" variant="display">
+        {t('scenariosTitle')}
+      </Text>
+      <ScenarioPicker control={form.control} />
+      <SkillPicker control={form.control} />
+    </Screen>
+  );
+}

@@ -14,7 +14,12 @@ const nodeConfig = {
   testEnvironment: 'node',
   setupFiles: ['<rootDir>/dev/emulators/loopbackEnvironment.ts'],
   transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
-  transformIgnorePatterns: createIgnorePatterns(['jose', 'pitchy']),
+  transformIgnorePatterns: createIgnorePatterns([
+    '@?firebase/[^/]+/dist/esm',
+    '@firebase/util',
+    'jose',
+    'pitchy',
+  ]),
 };
 
 module.exports = {
@@ -26,6 +31,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpAppTests.ts'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: createIgnorePatterns([
         '@react-native[^/]*',

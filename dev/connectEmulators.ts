@@ -1,0 +1,47 @@
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import {
+  createFirebaseServices,
+  type FirebaseServices,
+  type FirebaseServicesOptions,
+} from 'services/firebase/createFirebaseServices';
+
+import { DEV_PROJECT_ID, getLoopbackUrl, LOOPBACK_HOST, PORTS } from './ports';
+
+export interface EmulatorOptions extends Pick<
+  FirebaseServicesOptions,
+  'persistence' | 'uploadTransport'
+> {
+  /** Clients in one process need distinct names. */
+  appName?: string;
+  functionsPort?: number;
+}
+
+export interface EmulatorServices extends FirebaseServices {
+  close(): Promise<void>;
+}
+
+/** Returns the production Firebase adapters, connected to the emulators. */
+export function createEmulatorServices({
+  appName,
+  functionsPort = PORTS.functions,
+  ...options
+}: EmulatorOptions): EmulatorServices {
+  const app = initializeApp(
+    { apiKey: 'emulator', projectId: DEV_PROJECT_ID },
+    appName,
+  );
+  const services = createFirebaseServices({
+    ...options,
+    app,
+    configureSdk({ auth, functions }) {
+      connectAuthEmulator(auth, getLoopbackUrl(PORTS.auth), {
+        disableWarnings: true,
+      });
+      connectFunctionsEmulator(functions, LOOPBACK_HOST, functionsPort);
+    },
+  });
+  return { ...services, close: () => deleteApp(app) };
+}

@@ -1,4 +1,5 @@
 import type { Account } from '../Account';
+import { startSubscriptionRefresh } from '../billing/startSubscriptionRefresh';
 import { type AccountOptions, createAccountContext } from './AccountContext';
 import { createAccountActions } from './createAccountActions';
 import { createBackgroundWork } from './createBackgroundWork';
@@ -28,7 +29,10 @@ export async function openAccount(
     ...account,
     close: context.close,
     startBackgroundWork() {
-      const stopFunctions = [backgroundWork.start()];
+      const stopFunctions = [
+        backgroundWork.start(),
+        startSubscriptionRefresh(services, account),
+      ];
       return () => stopFunctions.forEach(stop => stop());
     },
     async removeLocalData() {

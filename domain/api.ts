@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { receiptSchema } from './billing';
 import { type DailyDraw, drawSchema } from './draw';
 import type { Feedback } from './feedback';
 import { type Goal, goalSchema } from './goal';
@@ -10,9 +11,12 @@ import {
   sessionMetadataSchema,
 } from './session';
 import { codeSchema, emailSchema } from './signIn';
-import { profileSchema, type User } from './user';
+import { profileSchema, type Subscription, type User } from './user';
 
 export const MAX_DRAWS_PER_SYNC = 100;
+
+/** The function timeout of analyseSession. The phone waits longer than this. */
+export const ANALYSE_SESSION_TIMEOUT_SEC = 180;
 
 /** `details.reason` of the `permission-denied` error for a token whose account is deleted. */
 export const ACCOUNT_DELETED_REASON = 'account_deleted';
@@ -46,6 +50,11 @@ export const requestSchemas = {
   getFeedback: sessionReferenceSchema,
   deleteSession: sessionReferenceSchema,
   deleteAccount: z.strictObject({}),
+  validateStoreTransaction: z.strictObject({
+    receipt: receiptSchema,
+    /** Allows moving the purchase from another account. */
+    isRestore: z.boolean(),
+  }),
 };
 
 export type RequestCodeResponse =
@@ -103,6 +112,15 @@ export type AnalyseResponse =
 export type FeedbackResponse =
   { status: 'found'; feedback: Feedback } | { status: 'not_found' };
 
+export type StoreTransactionResponse =
+  /** `subscription` covers every purchase of the account. */
+  | { status: 'verified'; subscription: Subscription }
+  /** The purchase is recorded, but belongs to another account. */
+  | { status: 'other_account' }
+  /** The store has not received the payment yet. */
+  | { status: 'pending' }
+  | { status: 'invalid' };
+
 interface Responses {
   requestCode: RequestCodeResponse;
   verifyCode: VerifyCodeResponse;
@@ -113,6 +131,7 @@ interface Responses {
   getFeedback: FeedbackResponse;
   deleteSession: { status: 'deleted' };
   deleteAccount: { status: 'deleted' };
+  validateStoreTransaction: StoreTransactionResponse;
 }
 
 export type CallableName = keyof typeof requestSchemas;

@@ -1,0 +1,68 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { getDailyWord } from 'content/dailyEntries';
+import type { AnalyseResponse, ApiRequest } from 'domain/api';
+
+import { runAccountTransaction } from '../firestore/accountTransaction';
+import { logErrorWithoutMessage } from '../logError';
+import { getObjectName } from '../media/objectNames';
+import type { ServerServices } from '../ServerServices';
+import { acquireLease, type LeasedAnalysis } from './acquireLease';
+import { commitAnalysis } from './commitAnalysis';
+import type { AnalysisResult } from './RecordingAnalyser';
+
+/** The fault may have followed the transcription, so that counts towards the daily limit. */
+const SERVER_FAULT_RESULT: AnalysisResult = {
+  status: 'failed',
+  reason: 'scoring_failed',
+  wasTranscribed: true,
+};
+
+async function analyseObject(
+  { bucket, recordingAnalyser }: ServerServices,
+  objectName: string,
+  { session, challenge }: LeasedAnalysis,
+): Promise<AnalysisResult> {
+  const directory = await mkdtemp(join(tmpdir(), 'spoke-analysis-'));
+  try {
+    const filePath = join(directory, 'recording');
+    await bucket.downloadObject(objectName, filePath);
+    return await recordingAnalyser.analyseRecording({
+      sessionId: session.id,
+      filePath,
+      challenge,
+      dailyWord: getDailyWord(session.date).word,
+    });
+  } finally {
+    await rm(directory, { recursive: true });
+  }
+}
+
+export async function analyseSession(
+  services: ServerServices,
+  uid: string,
+  { session, sourceKind }: ApiRequest<'analyseSession'>,
+): Promise<AnalyseResponse> {
+  const { bucket, clock, firestore } = services;
+  const objectName = getObjectName(uid, session.id, sourceKind);
+  const isUploaded = await bucket.hasObject(objectName);
+
+  const analysis = await runAccountTransaction(firestore, uid, account =>
+    acquireLease(account, session, isUploaded, clock.now()),
+  );
+  if (analysis.status !== 'leased') {
+    return analysis;
+  }
+
+  const result = await analyseObject(services, objectName, analysis).catch(
+    (error: unknown) => {
+      logErrorWithoutMessage(`Analysis of session ${session.id} failed`, error);
+      return SERVER_FAULT_RESULT;
+    },
+  );
+  return runAccountTransaction(firestore, uid, account =>
+    commitAnalysis(account, analysis, result, clock.now()),
+  );
+}

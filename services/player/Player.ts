@@ -17,6 +17,8 @@ export interface PlayerViewProps {
   /** Called about 10 times a second during playback. */
   onProgress: (positionSec: number) => void;
   onEnd: () => void;
+  /** Headphones were disconnected or another app took the audio focus: the caller must pause. */
+  onInterruption: () => void;
   onError: (error: Error) => void;
 }
 

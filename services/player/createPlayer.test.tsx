@@ -1,0 +1,131 @@
+import { render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+
+import { createPlayer } from './createPlayer';
+
+jest.mock('react-native-video', () => 'Video');
+
+const { PlayerView } = createPlayer();
+
+function renderPlayer(overrides = {}) {
+  const seek = jest.fn();
+  const props = {
+    ref: createRef(),
+    uri: 'file:///documents/recordings/video.mov',
+    kind: 'video',
+    isPlaying: false,
+    onLoad: jest.fn(),
+    onProgress: jest.fn(),
+    onEnd: jest.fn(),
+    onInterruption: jest.fn(),
+    onError: jest.fn(),
+    ...overrides,
+  };
+  render(<PlayerView {...props} />, { createNodeMock: () => ({ seek }) });
+  return { props, seek, video: screen.root.props };
+}
+
+it('opens the URI', () => {
+  const { video } = renderPlayer({ uri: 'https://bucket.test/audio' });
+
+  expect(video.source).toEqual({ uri: 'https://bucket.test/audio' });
+});
+
+it('plays from the speaker with the silent switch on', () => {
+  const { video } = renderPlayer();
+
+  expect(video).toMatchObject({
+    ignoreSilentSwitch: 'ignore',
+    audioOutput: 'speaker',
+  });
+});
+
+it.each([
+  [false, true],
+  [true, false],
+])('sets paused to %s when isPlaying is %s', (expectedPaused, isPlaying) => {
+  const { video } = renderPlayer({ isPlaying });
+
+  expect(video.paused).toBe(expectedPaused);
+});
+
+it('fills its parent for video', () => {
+  renderPlayer({ kind: 'video' });
+
+  expect(screen.root).toHaveStyle({ position: 'absolute', top: 0, bottom: 0 });
+});
+
+it('takes no space for audio', () => {
+  renderPlayer({ kind: 'audio' });
+
+  expect(screen.root).toHaveStyle({ width: 0, height: 0 });
+});
+
+it('seeks in seconds', () => {
+  const { props, seek } = renderPlayer();
+
+  props.ref.current.seekTo(78.4);
+
+  expect(seek).toHaveBeenCalledWith(78.4);
+});
+
+it('reports the position every 100 ms', () => {
+  const { props, video } = renderPlayer();
+
+  video.onProgress({
+    currentTime: 1.2,
+    playableDuration: 30,
+    seekableDuration: 94,
+  });
+
+  expect(video.progressUpdateInterval).toBe(100);
+  expect(props.onProgress).toHaveBeenCalledWith(1.2);
+});
+
+it.each(['onLoad', 'onEnd'])('forwards %s without its payload', eventName => {
+  const { props, video } = renderPlayer();
+
+  video[eventName]({ target: 1 });
+
+  expect(props[eventName]).toHaveBeenCalledWith();
+});
+
+it('reports disconnected headphones as an interruption', () => {
+  const { props, video } = renderPlayer();
+
+  video.onAudioBecomingNoisy();
+
+  expect(props.onInterruption).toHaveBeenCalledTimes(1);
+});
+
+it('reports the loss of audio focus, but not its gain, as an interruption', () => {
+  const { props, video } = renderPlayer();
+
+  video.onAudioFocusChanged({ hasAudioFocus: true });
+  expect(props.onInterruption).not.toHaveBeenCalled();
+
+  video.onAudioFocusChanged({ hasAudioFocus: false });
+  expect(props.onInterruption).toHaveBeenCalledTimes(1);
+});
+
+it.each([
+  [
+    'Android',
+    { errorCode: '22004', errorException: 'https://bucket.test/?signature=1' },
+    'Playback failed with code 22004',
+  ],
+  [
+    'iOS',
+    { code: -1100, localizedDescription: 'https://bucket.test/?signature=1' },
+    'Playback failed with code -1100',
+  ],
+])(
+  'reports only the code of an %s error',
+  (_platform, error, expectedMessage) => {
+    const { props, video } = renderPlayer();
+
+    video.onError({ error });
+
+    expect(props.onError).toHaveBeenCalledWith(new Error(expectedMessage));
+  },
+);

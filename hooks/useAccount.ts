@@ -8,7 +8,8 @@ import { useRequiredContext } from './useRequiredContext';
 
 export const AccountContext = createContext<Account | null>(null);
 
-function useAccount(): Account {
+/** For reading the state in an event handler; a render uses `useAccountState`. */
+export function useAccount(): Account {
   return useRequiredContext(AccountContext, 'AccountContext');
 }
 

@@ -8,11 +8,14 @@ import { useAccountState } from 'hooks/useAccount';
 import { RestoringScreen } from 'src/auth/RestoringScreen';
 import { EditGoalsScreen } from 'src/onboarding/goals/EditGoalsScreen';
 import { GoalsScreen } from 'src/onboarding/goals/GoalsScreen';
+import { PaywallScreen } from 'src/paywall/PaywallScreen';
+import { SubscriptionScreen } from 'src/paywall/SubscriptionScreen';
+import { RecordScreen } from 'src/record/RecordScreen';
 
 import { createLinking } from './linking';
 import { selectRootRoute } from './rootRoute';
 import type { StackParamList } from './routes';
-import { Stack, STACK_OPTIONS } from './Stack';
+import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useReminderPress } from './useReminderPress';
 
@@ -47,6 +50,17 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
         {canPractise && (
           <Stack.Group navigationKey={rootRoute}>
             <Stack.Screen name="EditGoals" component={EditGoalsScreen} />
+            <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+            <Stack.Screen
+              name="Paywall"
+              component={PaywallScreen}
+              options={SLIDE_UP_OPTIONS}
+            />
+            <Stack.Screen
+              name="Record"
+              component={RecordScreen}
+              options={SLIDE_UP_OPTIONS}
+            />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,0 +1,66 @@
+import type { MediaKind } from 'domain/media';
+import type { AppServices } from 'services/AppServices';
+import type {
+  PermissionName,
+  PermissionStatus,
+} from 'services/permissions/Permissions';
+import { MIN_FREE_BYTES } from 'services/recorder/Recorder';
+
+export interface Capabilities {
+  microphone: PermissionStatus;
+  /** `undetermined` until video is selected and the microphone is granted. */
+  camera: PermissionStatus | 'missing';
+  freeBytes: number;
+}
+
+export const UNKNOWN_CAPABILITIES: Capabilities = {
+  microphone: 'undetermined',
+  camera: 'undetermined',
+  freeBytes: Infinity,
+};
+
+export type SetupProblem =
+  'microphone_denied' | 'camera_denied' | 'storage_full';
+
+export async function loadCapabilities(
+  { fileSystem, permissions, recorder }: AppServices,
+  { mediaKind, canPrompt }: { mediaKind: MediaKind; canPrompt: boolean },
+): Promise<Capabilities> {
+  async function resolvePermission(
+    name: PermissionName,
+  ): Promise<PermissionStatus> {
+    const status = await permissions.getStatus(name);
+    if (status !== 'undetermined') {
+      return status;
+    }
+    return canPrompt ? permissions.request(name) : 'denied';
+  }
+
+  // A failure of either query must not prevent an audio recording.
+  const [hasFrontCamera, freeBytes] = await Promise.all([
+    recorder.hasFrontCamera().catch(() => false),
+    fileSystem.getFreeBytes().catch(() => Infinity),
+  ]);
+  const microphone = await resolvePermission('microphone');
+  if (!hasFrontCamera) {
+    return { microphone, camera: 'missing', freeBytes };
+  }
+  const needsCamera = mediaKind === 'video' && microphone === 'granted';
+  const camera = needsCamera
+    ? await resolvePermission('camera')
+    : 'undetermined';
+  return { microphone, camera, freeBytes };
+}
+
+export function findSetupProblem(
+  { microphone, camera, freeBytes }: Capabilities,
+  mediaKind: MediaKind,
+): SetupProblem | null {
+  if (microphone === 'denied') {
+    return 'microphone_denied';
+  }
+  if (freeBytes < MIN_FREE_BYTES) {
+    return 'storage_full';
+  }
+  return mediaKind === 'video' && camera === 'denied' ? 'camera_denied' : null;
+}

@@ -5,6 +5,7 @@ import type { EpochMs } from 'domain/calendar';
 
 import type { RecordingAnalyser } from './analysis/RecordingAnalyser';
 import type { Mailer } from './auth/Mailer';
+import type { StoreVerifier } from './billing/StoreVerifier';
 import type { MediaBucket } from './media/MediaBucket';
 
 /** Everything that an entry point injects into the functions. */
@@ -17,4 +18,5 @@ export interface ServerServices {
   hashKey: string;
   mailer: Mailer;
   recordingAnalyser: RecordingAnalyser;
+  storeVerifier: StoreVerifier;
 }

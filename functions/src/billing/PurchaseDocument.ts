@@ -1,0 +1,28 @@
+import { type EpochMs, MS_PER_DAY } from 'domain/calendar';
+
+import type { Binding } from './binding';
+import { calculateAccessEnd, type Purchase } from './purchase';
+
+/** Play accepts a purchase token until 60 days after its subscription expired. */
+const PLAY_TOKEN_LIFETIME_MS = 60 * MS_PER_DAY;
+
+export interface PurchaseDocument {
+  purchase: Purchase;
+  binding: Binding | null;
+  /** The daily re-check asks Play about the purchase until this time. */
+  recheckUntil: EpochMs | null;
+}
+
+export function createPurchaseDocument(
+  purchase: Purchase,
+  binding: Binding | null,
+): PurchaseDocument {
+  const isRechecked = purchase.playToken !== null && binding !== null;
+  return {
+    purchase,
+    binding,
+    recheckUntil: isRechecked
+      ? calculateAccessEnd(purchase) + PLAY_TOKEN_LIFETIME_MS
+      : null,
+  };
+}

@@ -1,0 +1,65 @@
+import { HttpsError } from 'firebase-functions/https';
+import { logger } from 'firebase-functions/logger';
+
+import type { ApiRequest, StoreTransactionResponse } from 'domain/api';
+
+import { runAccountTransaction } from '../firestore/accountTransaction';
+import { readRateWindow } from '../firestore/rateLimit';
+import type { ServerServices } from '../ServerServices';
+import { recordReceipt } from './recordReceipt';
+
+/** Keeps one account from using up the Play Developer API's quota. */
+const MAX_RECEIPTS_PER_HOUR = 120;
+
+function countReceipt(
+  { clock, firestore }: ServerServices,
+  uid: string,
+): Promise<void> {
+  return runAccountTransaction(
+    firestore,
+    uid,
+    async ({ transaction, references }) => {
+      const rateLimit = {
+        reference: references.receiptRateLimit,
+        maxRequestsPerHour: MAX_RECEIPTS_PER_HOUR,
+      };
+      const rateWindow = await readRateWindow(
+        transaction,
+        rateLimit,
+        clock.now(),
+      );
+      if (rateWindow.waitMs > 0) {
+        throw new HttpsError(
+          'resource-exhausted',
+          `The limit is ${MAX_RECEIPTS_PER_HOUR} receipts per hour.`,
+        );
+      }
+      rateWindow.addRequest();
+    },
+  );
+}
+
+export async function validateStoreTransaction(
+  services: ServerServices,
+  uid: string,
+  { receipt, isRestore }: ApiRequest<'validateStoreTransaction'>,
+): Promise<StoreTransactionResponse> {
+  await countReceipt(services, uid);
+  const result = await services.storeVerifier.verifyReceipt(receipt);
+  if (result.status === 'invalid') {
+    logger.warn('Invalid receipt', {
+      store: receipt.store,
+      reason: result.reason,
+    });
+  }
+  if (result.status !== 'verified') {
+    return { status: result.status };
+  }
+  const subscription = await recordReceipt(services, result, {
+    uid,
+    isRestore,
+  });
+  return subscription
+    ? { status: 'verified', subscription }
+    : { status: 'other_account' };
+}

@@ -1,5 +1,6 @@
 import type { Api } from './api/Api';
 import type { Auth } from './auth/Auth';
+import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
 import type { Connectivity } from './connectivity/Connectivity';
 import type { CrashReporter } from './crashReporter/CrashReporter';
@@ -17,6 +18,7 @@ import type { Reminders } from './reminders/Reminders';
 export interface AppServices {
   api: Api;
   auth: Auth;
+  billing: Billing;
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

@@ -62,6 +62,7 @@ function createFakeApi({
     getFeedback: createEndpoint('getFeedback'),
     deleteSession: createEndpoint('deleteSession'),
     deleteAccount: createEndpoint('deleteAccount'),
+    validateStoreTransaction: createEndpoint('validateStoreTransaction'),
   };
   return {
     ...endpoints,

@@ -1,5 +1,6 @@
 import type { AppServices } from 'services/AppServices';
 
+import { createFakeBilling } from '../fakeBilling';
 import { createFakeAuth } from './createFakeAuth';
 import { createFakeBackend } from './createFakeBackend';
 import { createFakeClock } from './createFakeClock';
@@ -25,9 +26,11 @@ export function createFakeServices({
   const auth = createFakeAuth();
   const connectivity = createFakeConnectivity();
   const fileSystem = createFakeFileSystem();
+  const backend = createFakeBackend({ server, auth, connectivity, fileSystem });
   const services = {
-    ...createFakeBackend({ server, auth, connectivity, fileSystem }),
+    ...backend,
     auth,
+    billing: createFakeBilling({ api: backend.api, auth, clock }),
     clock,
     connectivity,
     crashReporter: createFakeCrashReporter(),

@@ -10,6 +10,7 @@ import { ApiError } from 'services/api/Api';
 import type { Clock } from 'services/clock/Clock';
 
 import { analyseSession, type AnalysisOutcome } from './analyseSession';
+import { createReceiptHandler } from './createReceiptHandler';
 import { createSignInHandlers } from './createSignInHandlers';
 import { createDownloadUrl, getFeedback } from './readResults';
 import {
@@ -46,6 +47,7 @@ export interface FakeServer {
 
 export function createFakeServer(clock: Clock): FakeServer {
   const accounts = new Map<string, ServerAccount>();
+  const handleReceipt = createReceiptHandler(clock);
   let analysisOutcome: AnalysisOutcome = {};
 
   function getAccount(uid: Uid): ServerAccount {
@@ -73,6 +75,8 @@ export function createFakeServer(clock: Clock): FakeServer {
       analyseSession(getAccount(uid), request, clock.now(), analysisOutcome),
     getFeedback: ({ sessionId }, uid) =>
       getFeedback(getAccount(uid), sessionId, clock.now()),
+    validateStoreTransaction: (request, uid) =>
+      handleReceipt(getAccount(uid), request),
     deleteSession({ sessionId }, uid) {
       removeSession(getAccount(uid), sessionId);
       return { status: 'deleted' };

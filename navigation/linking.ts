@@ -11,7 +11,11 @@ export function createLinking(
     prefixes: ['spoke://'],
     config: {
       initialRouteName: rootRoute,
-      screens: { Tabs: { screens: { Home: 'home' } }, Spin: 'spin' },
+      screens: {
+        Tabs: { screens: { Home: 'home' } },
+        Spin: 'spin',
+        Subscription: 'subscription',
+      },
     },
   };
 }

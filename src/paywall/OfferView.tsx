@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button } from 'components/Button';
+import { Screen } from 'components/Screen';
+import { ScreenHeader } from 'components/ScreenHeader';
+import { spacing } from 'constants/theme/layout';
+import type { ProFeature } from 'domain/entitlement';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
+
+import { BenefitList } from './BenefitList';
+import { LegalLinks } from './LegalLinks';
+import { NoticeBanner } from './NoticeBanner';
+import { PaywallHero } from './PaywallHero';
+import { PlanCard } from './PlanCard';
+import { PlanSkeleton } from './PlanSkeleton';
+import { formatPlanBadge } from './planTexts';
+import { PurchaseButton } from './PurchaseButton';
+import type { BillingActions } from './useBillingActions';
+import { usePlans } from './usePlans';
+
+/** Below this height the benefits follow the plans, so that the prices need no scrolling. */
+const MIN_FULL_HERO_HEIGHT = 720;
+
+interface OfferViewProps {
+  feature?: ProFeature;
+  actions: BillingActions;
+  onClose: () => void;
+}
+
+export function OfferView({ feature, actions, onClose }: OfferViewProps) {
+  const { t } = useTranslation(['paywall', 'common']);
+  const { status, plans, selectedPlan, selectPlan, loadPlans } = usePlans();
+  const { height, fontScale } = useWindowDimensions();
+  const isHeroCompact = height / fontScale < MIN_FULL_HERO_HEIGHT;
+  // At large text sizes a pinned footer would cover the plans.
+  const isFooterPinned = !useIsNarrowLayout();
+  const { notice, runningAction } = actions;
+
+  const restoreButton = (
+    <Button
+      variant="text"
+      isCompact
+      label={t('actions.restore')}
+      isLoading={runningAction === 'restore'}
+      isDisabled={runningAction === 'purchase'}
+      onPress={actions.restorePurchases}
+    />
+  );
+  const footer = (
+    <>
+      {notice && selectedPlan && <NoticeBanner notice={notice} />}
+      {status === 'loading' && (
+        <Button label={t('plansLoading')} isLoading isDisabled />
+      )}
+      {status === 'store_unreachable' && (
+        <Button label={t('common:actions.retry')} onPress={loadPlans} />
+      )}
+      {selectedPlan && <PurchaseButton plan={selectedPlan} actions={actions} />}
+      <LegalLinks />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader onClose={onClose} trailing={restoreButton} />}
+      footer={isFooterPinned && footer}
+    >
+      <PaywallHero pressedFeature={feature} isCompact={isHeroCompact} />
+      {status === 'loading' && <PlanSkeleton />}
+      {status === 'store_unreachable' && (
+        <NoticeBanner notice={notice ?? 'storeUnreachable'} />
+      )}
+      {status === 'loaded' && (
+        <View
+          role="radiogroup"
+          aria-label={t('plansLabel')}
+          style={styles.plans}
+        >
+          {plans.map(plan => (
+            <PlanCard
+              key={plan.id}
+              plan={plan}
+              badge={formatPlanBadge(plan, plans)}
+              isSelected={plan === selectedPlan}
+              isDisabled={runningAction !== null && plan !== selectedPlan}
+              onPress={() => selectPlan(plan.id)}
+            />
+          ))}
+        </View>
+      )}
+      {!isFooterPinned && footer}
+      {isHeroCompact && <BenefitList firstFeature={feature} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  plans: { gap: spacing.md },
+});

@@ -3,7 +3,7 @@ import { type Feedback, MIN_PAUSE_SEC, type WordTiming } from 'domain/feedback';
 import type { Random } from './createRandom';
 
 const EDGE_SILENCE_SEC = 0.6;
-const PEAK_COUNT = 120;
+const PEAK_COUNT = 200;
 
 function roundToHundredths(value: number): number {
   return Math.round(value * 100) / 100;

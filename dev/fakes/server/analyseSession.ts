@@ -3,6 +3,7 @@ import { createFeedback } from 'dev/seed/createFeedback';
 import { createScoredSession } from 'dev/seed/sessions';
 import type { AnalyseResponse, ApiRequest } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
+import { isValidPracticeDate } from 'domain/dateValidity';
 import { addRejectedSession } from 'domain/draw';
 import { getSessionQuota, isProSession } from 'domain/entitlement';
 import type { Feedback } from 'domain/feedback';
@@ -14,7 +15,6 @@ import {
   type Session,
 } from 'domain/session';
 
-import { isAcceptedDate } from './isAcceptedDate';
 import { readVisibleFeedback } from './readResults';
 import { type ServerAccount, storeDraw, storeSession } from './ServerAccount';
 
@@ -27,7 +27,7 @@ function findRefusal(
   now: EpochMs,
 ): FailureReason | null {
   const isPro = isProSession(user, session, now);
-  if (!isAcceptedDate(session.date, user, now)) {
+  if (!isValidPracticeDate(session.date, user.createdAt, now)) {
     return 'invalid_date';
   }
   if (findChallenge(session.challengeId)?.proOnly && !isPro) {

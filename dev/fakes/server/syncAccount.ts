@@ -1,9 +1,9 @@
 import type { ApiRequest, SyncResponse } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
+import { isValidPracticeDate } from 'domain/dateValidity';
 import { goalSchema } from 'domain/goal';
 import { applyProfileChanges } from 'domain/user';
 
-import { isAcceptedDate } from './isAcceptedDate';
 import { type ServerAccount, storeDraw } from './ServerAccount';
 
 const PAGE_SIZE = 500;
@@ -19,7 +19,7 @@ export function syncAccount(
 
   const refusedDrawDates = [];
   for (const draw of request.draws) {
-    if (isAcceptedDate(draw.date, account.user, now)) {
+    if (isValidPracticeDate(draw.date, account.user.createdAt, now)) {
       storeDraw(account, draw);
     } else {
       refusedDrawDates.push(draw.date);

@@ -18,8 +18,7 @@ function parsePortOffset(value: string | undefined): number {
 /** Added to every port. Stacks whose offsets differ by 100 run side by side. */
 export const PORT_OFFSET = parsePortOffset(process.env.SPOKE_PORT_OFFSET);
 
-export const PORTS = {
-  preview: 5180 + PORT_OFFSET,
+export const BACKEND_PORTS = {
   control: 5182 + PORT_OFFSET,
   smtp: 5183 + PORT_OFFSET,
   bucket: 5184 + PORT_OFFSET,
@@ -31,9 +30,14 @@ export const PORTS = {
   emulatorHub: 5190 + PORT_OFFSET,
   eventarc: 5191 + PORT_OFFSET,
   tasks: 5192 + PORT_OFFSET,
+};
+
+export const PORTS = {
+  ...BACKEND_PORTS,
+  preview: 5180 + PORT_OFFSET,
+  screenshots: 5181 + PORT_OFFSET,
   metro: 8081 + PORT_OFFSET,
 };
-export type PortName = keyof typeof PORTS;
 
 export function getLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;

@@ -30,6 +30,7 @@ export const BACKEND_PORTS = {
   emulatorHub: 5190 + PORT_OFFSET,
   eventarc: 5191 + PORT_OFFSET,
   tasks: 5192 + PORT_OFFSET,
+  logging: 5193 + PORT_OFFSET,
 };
 
 export const PORTS = {

@@ -15,6 +15,12 @@ export const LOG_DIRECTORY = path.join(
   STACK_NAME,
 );
 
+export const DATA_DIRECTORY = path.join(
+  ROOT_DIRECTORY,
+  'build/data',
+  STACK_NAME,
+);
+
 export const DEV_FUNCTIONS_DIRECTORY = path.join(
   ROOT_DIRECTORY,
   devConfig.functions.source,

@@ -2,11 +2,9 @@ import 'dev/emulators/loopbackEnvironment';
 
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, realpath, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 
 import { DEV_PROJECT_ID } from 'dev/ports';
+import { createTempDirectory, removeDirectory } from 'dev/tempDirectory';
 
 import { formatLogTail, openLogFile } from './logFile';
 import { writeEmulatorConfig } from './writeEmulatorConfig';
@@ -31,9 +29,8 @@ export interface Emulators {
 export async function startEmulators(
   cliArguments: string[],
 ): Promise<Emulators> {
-  const directory = await realpath(
-    await mkdtemp(path.join(os.tmpdir(), 'spoke-emulators-')),
-  );
+  // The name is short because the directory holds Unix sockets, whose paths macOS limits to 104 bytes.
+  const directory = createTempDirectory('cli');
   const cliEnvironment = await writeEmulatorConfig(directory);
   const cli = spawn(
     'firebase',
@@ -51,9 +48,7 @@ export async function startEmulators(
       detached: true,
     },
   );
-  const exited = once(cli, 'exit').finally(() =>
-    rm(directory, { recursive: true, force: true }),
-  );
+  const exited = once(cli, 'exit').finally(() => removeDirectory(directory));
   const ready = new Promise<boolean>(resolve => {
     cli.stderr?.on('data', (chunk: Buffer) => {
       if (chunk.includes(READY_MESSAGE)) {

@@ -1,4 +1,4 @@
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, realpath, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { LOOPBACK_HOST, PORTS } from 'dev/ports';
@@ -26,6 +26,7 @@ function createProjectConfig(directory: string) {
       },
       functions: { host, port: PORTS.functions },
       hub: { host, port: PORTS.emulatorHub },
+      logging: { host, port: PORTS.logging },
       tasks: { host, port: PORTS.tasks },
     },
   };
@@ -33,14 +34,14 @@ function createProjectConfig(directory: string) {
 
 /**
  * Writes the project and user configuration of the Firebase CLI into `directory`, and
- * returns the environment variables that disable the CLI's own network requests.
+ * returns the environment variables that isolate the CLI and keep it on loopback.
  */
 export async function writeEmulatorConfig(
   directory: string,
 ): Promise<Record<string, string>> {
   await writeFile(
     path.join(directory, 'firebase.json'),
-    JSON.stringify(createProjectConfig(directory)),
+    JSON.stringify(createProjectConfig(await realpath(directory))),
   );
   await mkdir(path.join(directory, 'configstore'));
   await writeFile(
@@ -49,6 +50,8 @@ export async function writeEmulatorConfig(
   );
   return {
     XDG_CONFIG_HOME: directory,
+    // The CLI finds its hub through a temporary file, which a second stack would overwrite.
+    TMPDIR: directory,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
     // The CLI posts its status to this port, which by default belongs to an editor extension.

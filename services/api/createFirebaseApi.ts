@@ -1,6 +1,11 @@
 import { httpsCallable } from 'firebase/functions';
 
-import type { ApiRequest, ApiResponse, CallableName } from 'domain/api';
+import {
+  ANALYSE_SESSION_TIMEOUT_SEC,
+  type ApiRequest,
+  type ApiResponse,
+  type CallableName,
+} from 'domain/api';
 import { MS_PER_SECOND } from 'domain/calendar';
 
 import type { FirebaseClient } from '../firebase/FirebaseClient';
@@ -11,7 +16,7 @@ const DEFAULT_TIMEOUT_SEC = 30;
 
 /** Each exceeds the timeout of its function, so a slow call is not abandoned while it can succeed. */
 const LONG_TIMEOUTS_SEC: Partial<Record<CallableName, number>> = {
-  analyseSession: 200,
+  analyseSession: ANALYSE_SESSION_TIMEOUT_SEC + 20,
   deleteAccount: 80,
 };
 

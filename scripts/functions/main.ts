@@ -1,0 +1,3 @@
+import { buildFunctions, PRODUCTION_FUNCTIONS } from './functionsBundle';
+
+void buildFunctions(PRODUCTION_FUNCTIONS);

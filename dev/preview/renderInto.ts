@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
-import { createRoot } from 'react-dom/client';
+import { createRoot, type Root } from 'react-dom/client';
 
-export function renderInto(elementId: string, content: ReactNode): void {
+export function renderInto(elementId: string, content: ReactNode): Root {
   const element = document.getElementById(elementId);
   if (!element) {
     throw new Error(`The page has no element with id ${elementId}`);
   }
-  createRoot(element).render(content);
+  const root = createRoot(element);
+  root.render(content);
+  return root;
 }

@@ -3,54 +3,57 @@ import {
   type FakeServices,
 } from 'dev/fakes/createFakeServices';
 import { signInToAccount } from 'dev/fakes/signInToAccount';
-import type { SeedAccount } from 'dev/seed/createSeedAccount';
-import type { PlayerViewProps } from 'services/player/Player';
-import type { CameraPreviewProps } from 'services/recorder/Recorder';
+import type { AppServices } from 'services/AppServices';
 
 import { Silhouette } from './adapters/Silhouette';
 import { TimePicker } from './adapters/TimePicker';
 import { launchApp } from './phone/launchApp';
 
+/** Gives a picture to the fake components, which render nothing. */
+function addVisibleComponents(services: FakeServices): AppServices {
+  const { player, recorder, reminders } = services;
+  return {
+    ...services,
+    player: {
+      PlayerView: props => (
+        <>
+          <player.PlayerView {...props} />
+          {props.kind === 'video' && <Silhouette />}
+        </>
+      ),
+    },
+    recorder: {
+      ...recorder,
+      CameraPreview: props => (
+        <>
+          <recorder.CameraPreview {...props} />
+          <Silhouette />
+        </>
+      ),
+    },
+    reminders: { ...reminders, TimePicker },
+  };
+}
+
+let unmountApp = () => {};
+
+/** Runs the app on the in-memory fakes, any number of times in one page load. */
+const screenshotHost = {
+  createFakeServices,
+  signInToAccount,
+  async launchApp(services: FakeServices): Promise<void> {
+    unmountApp = await launchApp(addVisibleComponents(services));
+  },
+  closeApp(): void {
+    unmountApp();
+    // The navigator would read the previous screen's path as a link.
+    history.replaceState(null, '', '/screenshot.html');
+  },
+};
+
 declare global {
   interface Window {
-    /** Set by screenshot.html, which runs the app on the in-memory fakes once `launchApp` is called. */
-    screenshotHost: {
-      services: FakeServices;
-      signInToAccount(account: SeedAccount): Promise<void>;
-      launchApp(): Promise<void>;
-    };
+    screenshotHost: typeof screenshotHost;
   }
 }
-
-const services = createFakeServices();
-const { player, recorder, reminders } = services;
-
-function CameraPreview(props: CameraPreviewProps) {
-  return (
-    <>
-      <recorder.CameraPreview {...props} />
-      <Silhouette />
-    </>
-  );
-}
-
-function PlayerView(props: PlayerViewProps) {
-  return (
-    <>
-      <player.PlayerView {...props} />
-      {props.kind === 'video' && <Silhouette />}
-    </>
-  );
-}
-
-window.screenshotHost = {
-  services,
-  signInToAccount: account => signInToAccount(services, account),
-  launchApp: () =>
-    launchApp({
-      ...services,
-      player: { PlayerView },
-      recorder: { ...recorder, CameraPreview },
-      reminders: { ...reminders, TimePicker },
-    }),
-};
+window.screenshotHost = screenshotHost;

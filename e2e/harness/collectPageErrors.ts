@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 /** react-native-web reports these for code that is correct on a phone. */
 const BROWSER_ONLY_MESSAGES = [/^BackHandler is not supported on web/];
 
-/** Returns a list that receives every uncaught exception and `console.error` call of `page`. */
+/** Returns a list that receives every uncaught exception, failed module and `console.error` call of `page`. */
 export function collectPageErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', error => errors.push(error.stack ?? error.message));
@@ -16,6 +16,16 @@ export function collectPageErrors(page: Page): string[] {
       !BROWSER_ONLY_MESSAGES.some(pattern => pattern.test(message.text()))
     ) {
       errors.push(message.text());
+    }
+  });
+  page.on('response', response => {
+    if (
+      response.status() >= 400 &&
+      response.request().resourceType() === 'script'
+    ) {
+      errors.push(
+        `${response.url()} failed to compile or has an unresolved import`,
+      );
     }
   });
   return errors;

@@ -1,10 +1,10 @@
-import { expect, type JSHandle, type Page, test } from '@playwright/test';
+import { expect, type JSHandle, type Page } from '@playwright/test';
 
 import type { FakeServices } from 'dev/fakes/createFakeServices';
 import type { SeedAccount } from 'dev/seed/createSeedAccount';
 
 import { captureFullHeight, captureVariants } from './captureVariants';
-import { collectPageErrors } from './collectPageErrors';
+import { resetHost, screenshotTest } from './screenshotTest';
 
 export interface ScreenshotContext {
   page: Page;
@@ -29,25 +29,21 @@ export interface ScreenshotState {
 
 async function launchApp(
   page: Page,
-  { account, configure, isAnimated }: ScreenshotState,
+  { account, configure }: ScreenshotState,
 ): Promise<JSHandle<FakeServices>> {
-  await page.emulateMedia({
-    reducedMotion: isAnimated ? 'no-preference' : 'reduce',
-  });
-  await page.goto('/screenshot.html');
-  const services = await page.evaluateHandle(
-    () => window.screenshotHost.services,
+  const services = await page.evaluateHandle(() =>
+    window.screenshotHost.createFakeServices(),
   );
   if (account) {
-    await page.evaluate(
-      seed => window.screenshotHost.signInToAccount(seed),
+    await services.evaluate(
+      (fakes, seed) => window.screenshotHost.signInToAccount(fakes, seed),
       account,
     );
   }
   if (configure) {
     await services.evaluate(configure);
   }
-  await page.evaluate(() => window.screenshotHost.launchApp());
+  await services.evaluate(fakes => window.screenshotHost.launchApp(fakes));
   return services;
 }
 
@@ -56,8 +52,9 @@ export function defineScreenshot(
   name: `${string}/${string}`,
   state: ScreenshotState = {},
 ): void {
-  test(name, async ({ page }) => {
-    const errors = collectPageErrors(page);
+  screenshotTest(name, async ({ host }) => {
+    const { page, errors } = host;
+    await resetHost(host, state.isAnimated ? 'no-preference' : 'reduce');
     try {
       const services = await launchApp(page, state);
       await state.steps?.({ page, services });

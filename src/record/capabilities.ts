@@ -22,9 +22,11 @@ export const UNKNOWN_CAPABILITIES: Capabilities = {
 export type SetupProblem =
   'microphone_denied' | 'camera_denied' | 'storage_full';
 
+/** Prompts for each required permission that is not in `promptedNames`, and adds it to that set. */
 export async function loadCapabilities(
   { fileSystem, permissions, recorder }: AppServices,
-  { mediaKind, canPrompt }: { mediaKind: MediaKind; canPrompt: boolean },
+  mediaKind: MediaKind,
+  promptedNames: Set<PermissionName>,
 ): Promise<Capabilities> {
   async function resolvePermission(
     name: PermissionName,
@@ -33,7 +35,12 @@ export async function loadCapabilities(
     if (status !== 'undetermined') {
       return status;
     }
-    return canPrompt ? permissions.request(name) : 'denied';
+    // Android reports a first refusal as `undetermined`.
+    if (promptedNames.has(name)) {
+      return 'denied';
+    }
+    promptedNames.add(name);
+    return permissions.request(name);
   }
 
   // A failure of either query must not prevent an audio recording.

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 
 import { LOW_STORAGE_BYTES, type MediaKind } from 'domain/media';
 import { useAccountState } from 'hooks/useAccount';
 import { useServices } from 'hooks/useServices';
+import type { PermissionName } from 'services/permissions/Permissions';
 
 import {
   findSetupProblem,
@@ -24,44 +25,41 @@ export function useCaptureSetup(
   const preferredKind = useAccountState(state => state.preferredMediaKind);
   const [selectedKind, selectMediaKind] = useState(preferredKind);
   const [capabilities, setCapabilities] = useState(UNKNOWN_CAPABILITIES);
-
-  const refreshCapabilities = useCallback(() => {
-    loadCapabilities(services, {
-      mediaKind: selectedKind,
-      canPrompt: false,
-    }).then(setCapabilities, onError);
-  }, [onError, selectedKind, services]);
+  const [checkCount, requestCheck] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
     if (!isEnabled) {
       return;
     }
+    const promptedNames = new Set<PermissionName>();
+    let isChecking = false;
     let isCancelled = false;
-    let unsubscribe: (() => void) | undefined;
 
-    async function requestCapabilities() {
-      const result = await loadCapabilities(services, {
-        mediaKind: selectedKind,
-        canPrompt: true,
-      });
-      if (isCancelled) {
-        return;
+    async function checkCapabilities() {
+      isChecking = true;
+      const result = await loadCapabilities(
+        services,
+        selectedKind,
+        promptedNames,
+      );
+      isChecking = false;
+      if (!isCancelled) {
+        setCapabilities(result);
       }
-      setCapabilities(result);
-      // Android's permission dialogs emit foreground events, so the subscription starts after them.
-      unsubscribe = services.device.subscribeToForeground(isForeground => {
-        if (isForeground) {
-          refreshCapabilities();
-        }
-      });
     }
 
-    requestCapabilities().catch(onError);
+    checkCapabilities().catch(onError);
+    const unsubscribe = services.device.subscribeToForeground(isForeground => {
+      // Android's permission dialogs also emit foreground events.
+      if (isForeground && !isChecking) {
+        checkCapabilities().catch(onError);
+      }
+    });
     return () => {
       isCancelled = true;
-      unsubscribe?.();
+      unsubscribe();
     };
-  }, [isEnabled, onError, refreshCapabilities, selectedKind, services]);
+  }, [checkCount, isEnabled, onError, selectedKind, services]);
 
   const { microphone, camera, freeBytes } = capabilities;
   const hasCamera = camera !== 'missing';
@@ -75,7 +73,7 @@ export function useCaptureSetup(
     shouldSuggestAudio: mediaKind === 'video' && freeBytes < LOW_STORAGE_BYTES,
     problem: findSetupProblem(capabilities, mediaKind),
     selectMediaKind,
-    refreshCapabilities,
+    requestCheck,
     openSettings: () => services.permissions.openSettings().catch(onError),
   };
 }

@@ -71,6 +71,12 @@ export function useRecordScreen(params: RecordParams) {
   }, [device, dispatch]);
 
   useEffect(() => {
+    if (isRetakeUnavailable && state.phase === 'countdown') {
+      dispatch({ type: 'stop' });
+    }
+  }, [dispatch, isRetakeUnavailable, state.phase]);
+
+  useEffect(() => {
     if (shouldKeepAwake) {
       device.setKeepAwake(true);
       return () => device.setKeepAwake(false);

@@ -58,7 +58,7 @@ export function SetupNotice({ problem, setup }: SetupNoticeProps) {
           actions={
             <Button
               label={t('actions.checkAgain')}
-              onPress={setup.refreshCapabilities}
+              onPress={setup.requestCheck}
             />
           }
         />

@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  actAndSettle,
+  advanceTimers,
+  pressControl,
+  recordFor,
+  renderRecord,
+} from 'dev/testing/record/renderRecord';
+
+it('shows the prompt, the camera and the target when it is ready', async () => {
+  const { services } = await renderRecord();
+
+  expect(screen.getByText(/Tell me about a mistake/)).toBeOnTheScreen();
+  expect(screen.getByRole('timer')).toHaveTextContent('0:00 of 1:30');
+  expect(services.recorder.isCameraMounted()).toBe(true);
+});
+
+it('starts the recorder after a 3 s countdown', async () => {
+  const { services } = await renderRecord();
+
+  await pressControl('Start recording');
+  expect(screen.getByText('3')).toBeOnTheScreen();
+
+  await advanceTimers(2000);
+  expect(screen.getByText('1')).toBeOnTheScreen();
+  expect(services.recorder.isRecording()).toBe(false);
+
+  await advanceTimers(1000);
+  expect(services.recorder.isRecording()).toBe(true);
+});
+
+it('records nothing when the countdown is cancelled', async () => {
+  const { services } = await renderRecord();
+
+  await pressControl('Start recording');
+  await pressControl('Cancel countdown');
+  await advanceTimers(5000);
+
+  expect(services.recorder.isRecording()).toBe(false);
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+});
+
+it('shows the elapsed time against the target', async () => {
+  const { services } = await renderRecord();
+
+  await recordFor(services, 42.7);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:42 of 1:30');
+});
+
+it.each([
+  [5, 'Name the mistake in one sentence.'],
+  [72, 'Good length. Start your close.'],
+  [95, 'Target reached. Finish when you like.'],
+  [171, 'Time to wrap up. Stopping in 9 s.'],
+])('advises at %d s: %s', async (elapsedSec, expectedCue) => {
+  const { services } = await renderRecord();
+
+  await recordFor(services, elapsedSec);
+
+  expect(screen.getByText(expectedCue)).toBeOnTheScreen();
+});
+
+it('saves a stopped recording and replaces itself with its Feedback', async () => {
+  const { services, navigation, getRouteNames, getSessions } =
+    await renderRecord();
+
+  await recordFor(services, 94);
+  await pressControl('Stop recording');
+
+  const [session] = getSessions();
+  expect(session).toMatchObject({
+    date: '2027-01-14',
+    mediaKind: 'video',
+    durationSec: 94,
+  });
+  expect(getRouteNames()).toEqual(['Tabs', 'Feedback']);
+  expect(navigation.getCurrentRoute().params).toEqual({
+    sessionId: session.id,
+  });
+});
+
+it("dates a recording that ends after midnight with its draw's date", async () => {
+  const { services, getSessions } = await renderRecord();
+
+  await recordFor(services, 94);
+  services.clock.setNow(Date.parse('2027-01-15T00:02:00Z'));
+  await pressControl('Stop recording');
+
+  expect(getSessions()).toMatchObject([{ date: '2027-01-14' }]);
+});
+
+it('records without the camera in audio-only mode', async () => {
+  const { services, getSessions } = await renderRecord();
+
+  await pressControl('Audio only', 'switch');
+  await recordFor(services, 30);
+  expect(services.recorder.isCameraMounted()).toBe(false);
+
+  await pressControl('Stop recording');
+  expect(getSessions()).toMatchObject([{ mediaKind: 'audio' }]);
+});
+
+it('locks the mode during a recording', async () => {
+  const { services } = await renderRecord();
+
+  await pressControl('Audio only', 'switch');
+  await recordFor(services, 5);
+
+  expect(screen.getByRole('switch', { name: 'Audio only' })).toBeDisabled();
+});
+
+it('acceptance check 4: stopping at 12 s shows "Too short to score" and saves no session', async () => {
+  const { services, getSessions } = await renderRecord();
+
+  await recordFor(services, 12);
+  await pressControl('Stop recording');
+
+  expect(screen.getByText('Too short to score')).toBeOnTheScreen();
+  expect(getSessions()).toEqual([]);
+  expect(services.fileSystem.files.size).toBe(0);
+});
+
+it('offers a retake after a short recording', async () => {
+  const { services } = await renderRecord();
+  await recordFor(services, 12);
+  await pressControl('Stop recording');
+
+  await pressControl('Retake');
+
+  expect(screen.getByRole('timer')).toHaveTextContent('0:00 of 1:30');
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+});
+
+it('acceptance check 5: the recording stops at 180 s and analysis begins', async () => {
+  const { services, getRouteNames, getSessions } = await renderRecord({
+    configure: ({ api }) => api.analyseSession.hold(),
+  });
+  await recordFor(services, 179);
+  expect(services.recorder.isRecording()).toBe(true);
+
+  await actAndSettle(() => services.recorder.advanceBy(5));
+
+  expect(services.recorder.isRecording()).toBe(false);
+  expect(getSessions()).toMatchObject([
+    { durationSec: 180, status: 'analysing' },
+  ]);
+  expect(getRouteNames()).toEqual(['Tabs', 'Feedback']);
+});
+
+it('keeps the screen awake only until the recording ends', async () => {
+  const { services } = await renderRecord();
+
+  await recordFor(services, 30);
+  expect(services.device.isKeptAwake()).toBe(true);
+
+  await pressControl('Stop recording');
+  expect(services.device.isKeptAwake()).toBe(false);
+});
+
+it('asks for an update when the challenge is not in the catalogue', async () => {
+  await renderRecord({ params: { challengeId: 'from-a-newer-version' } });
+
+  expect(screen.getByText('Update Spoke to continue')).toBeOnTheScreen();
+});

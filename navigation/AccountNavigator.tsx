@@ -8,14 +8,18 @@ import { useAccountState } from 'hooks/useAccount';
 import { RestoringScreen } from 'src/auth/RestoringScreen';
 import { EditGoalsScreen } from 'src/onboarding/goals/EditGoalsScreen';
 import { GoalsScreen } from 'src/onboarding/goals/GoalsScreen';
+import { ComparisonScreen } from 'src/onboarding/walkthrough/ComparisonScreen';
+import { WalkthroughScreen } from 'src/onboarding/walkthrough/WalkthroughScreen';
 import { PaywallScreen } from 'src/paywall/PaywallScreen';
 import { SubscriptionScreen } from 'src/paywall/SubscriptionScreen';
 import { RecordScreen } from 'src/record/RecordScreen';
+import { SpinScreen } from 'src/spin/SpinScreen';
 
 import { createLinking } from './linking';
 import { selectRootRoute } from './rootRoute';
 import type { StackParamList } from './routes';
 import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
+import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useReminderPress } from './useReminderPress';
 
@@ -49,7 +53,19 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
         )}
         {canPractise && (
           <Stack.Group navigationKey={rootRoute}>
+            {rootRoute === 'Walkthrough' ? (
+              <>
+                <Stack.Screen
+                  name="Walkthrough"
+                  component={WalkthroughScreen}
+                />
+                <Stack.Screen name="Comparison" component={ComparisonScreen} />
+              </>
+            ) : (
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+            )}
             <Stack.Screen name="EditGoals" component={EditGoalsScreen} />
+            <Stack.Screen name="Spin" component={SpinScreen} />
             <Stack.Screen name="Subscription" component={SubscriptionScreen} />
             <Stack.Screen
               name="Paywall"

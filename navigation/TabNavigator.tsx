@@ -3,6 +3,8 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
+import { HomeScreen } from 'src/home/HomeScreen';
+
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,7 +17,7 @@ function renderTabBar(props: BottomTabBarProps) {
 export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      {null}
+      <Tab.Screen name="Home" component={HomeScreen} />
     </Tab.Navigator>
   );
 }

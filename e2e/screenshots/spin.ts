@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { createSeedAccount } from 'dev/seed/createSeedAccount';
+import { createScoredSession, createSpunDraw } from 'dev/seed/sessions';
+
+import { defineScreenshot } from '../harness/defineScreenshot';
+
+function openWheel(page: Page): Promise<void> {
+  return page.getByRole('button', { name: 'Spin the wheel' }).click();
+}
+
+async function spinWheel(page: Page): Promise<void> {
+  await openWheel(page);
+  await page.getByRole('button', { name: 'Spin', exact: true }).click();
+}
+
+defineScreenshot('spin/wheel', {
+  account: createSeedAccount(),
+  steps: ({ page }) => openWheel(page),
+});
+
+defineScreenshot('spin/spinning', {
+  account: createSeedAccount(),
+  isAnimated: true,
+  steps: ({ page }) => spinWheel(page),
+});
+
+defineScreenshot('spin/revealed', {
+  account: createSeedAccount(),
+  steps: async ({ page }) => {
+    await spinWheel(page);
+    await page.getByText('A shape for your answer').waitFor();
+  },
+});
+
+defineScreenshot('spin/already-spun', {
+  account: createSeedAccount({
+    draws: [createSpunDraw()],
+    sessions: [createScoredSession({ date: '2027-01-13' })],
+  }),
+  steps: async ({ page }) => {
+    await page.getByRole('button', { name: 'Open my challenge' }).click();
+    await page.getByText('Your tip from last time').waitFor();
+  },
+});

@@ -1,0 +1,74 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Target from 'lucide-react-native/icons/target';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from 'components/Card';
+import { Chip } from 'components/Chip';
+import { IconText } from 'components/IconText';
+import { SegmentedProgress } from 'components/SegmentedProgress';
+import { Text } from 'components/Text';
+import { spacing } from 'constants/theme/layout';
+import {
+  countSessionsUntilUnlock,
+  findBiggestOpportunity,
+  getUnlockedSnapshot,
+  SESSIONS_TO_UNLOCK_INDEX,
+} from 'domain/speakingIndex';
+import { calculateWeeklyChange } from 'domain/weeklyTrend';
+import { useAccountState } from 'hooks/useAccount';
+import { useAppNavigation } from 'navigation/useAppNavigation';
+
+import { IndexSummary } from './IndexSummary';
+
+export function IndexCard() {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useAppNavigation();
+  const speakingIndex = useAccountState(state => state.speakingIndex);
+  const focusSkill = useAccountState(state => state.goal?.focusSkill);
+  const today = useAccountState(state => state.today);
+  const snapshot = getUnlockedSnapshot(speakingIndex);
+  const opportunity =
+    focusSkill && findBiggestOpportunity(speakingIndex, focusSkill);
+
+  return (
+    <Card onPress={() => navigation.navigate('Tabs', { screen: 'Index' })}>
+      {snapshot ? (
+        <IndexSummary
+          snapshot={snapshot}
+          weeklyChange={calculateWeeklyChange(speakingIndex.snapshots, today)}
+          highlightedSkill={opportunity}
+        />
+      ) : (
+        <>
+          <Text variant="label" tone="secondary">
+            {t('index.title')}
+          </Text>
+          <IconText icon={Lock} weight="semibold">
+            {t('index.unlocksAfter', {
+              count: countSessionsUntilUnlock(speakingIndex),
+            })}
+          </IconText>
+          <SegmentedProgress
+            completedCount={speakingIndex.countedSessionCount}
+            totalCount={SESSIONS_TO_UNLOCK_INDEX}
+          />
+        </>
+      )}
+      {opportunity && (
+        <Chip
+          icon={Target}
+          tone="warning"
+          label={t('index.opportunity', {
+            skill: t(`common:skills.${opportunity}`),
+          })}
+          style={styles.chip}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: { marginTop: spacing.xs },
+});

@@ -19,6 +19,7 @@ const nodeConfig = {
     '@firebase/util',
     'jose',
     'pitchy',
+    'uuid',
   ]),
 };
 

@@ -14,7 +14,7 @@ export interface EmulatorOptions extends Pick<
   FirebaseServicesOptions,
   'persistence' | 'uploadTransport'
 > {
-  /** Clients in one process need distinct names. */
+  /** Clients with the same name share a credential, also with `inMemoryPersistence`. */
   appName?: string;
   functionsPort?: number;
 }

@@ -9,7 +9,8 @@ import { checkPrerequisites } from './checkPrerequisites';
 import { runScript, waitForAbort } from './runScript';
 import { startBackend } from './startBackend';
 
-void runScript(async ({ addCleanup, signal }) => {
+void runScript(async context => {
+  const { signal } = context;
   const [command, ...commandArguments] = process.argv.slice(2);
   if (!command) {
     throw new Error('Usage: npm run with-backend -- <command> [arguments]');
@@ -23,7 +24,7 @@ void runScript(async ({ addCleanup, signal }) => {
     delete process.env.AI_API_KEY;
     await checkPrerequisites(BACKEND_PORTS);
     console.log('Starting the emulators…');
-    await startBackend(addCleanup);
+    await startBackend(context);
   }
 
   signal.throwIfAborted();

@@ -6,7 +6,7 @@ import { requestSchemas } from 'domain/api';
 
 import { buildFunctions, DEV_FUNCTIONS } from '../functions/functionsBundle';
 import { formatLogTail } from './logFile';
-import type { AddCleanup } from './runScript';
+import type { ScriptContext } from './runScript';
 import {
   EMULATOR_LOG_NAME,
   type Emulators,
@@ -33,7 +33,7 @@ async function warmUpFunction(name: string): Promise<void> {
  * `dataDirectory`, accounts and recordings persist there between runs.
  */
 export async function startBackend(
-  addCleanup: AddCleanup,
+  { addCleanup, signal }: ScriptContext,
   dataDirectory?: string,
 ): Promise<Emulators> {
   // Generates the key now, so that the functions inherit it.
@@ -52,6 +52,8 @@ export async function startBackend(
     ...dataArguments,
   ]);
   addCleanup(emulators.stop);
-  await Promise.all(Object.keys(requestSchemas).map(warmUpFunction));
+  if (!signal.aborted) {
+    await Promise.all(Object.keys(requestSchemas).map(warmUpFunction));
+  }
   return emulators;
 }

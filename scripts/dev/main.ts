@@ -14,11 +14,22 @@ import {
   ROOT_DIRECTORY,
 } from '../backend/directories';
 import { formatLogTail } from '../backend/logFile';
-import { runScript, waitForAbort } from '../backend/runScript';
+import {
+  runScript,
+  type ScriptContext,
+  waitForAbort,
+} from '../backend/runScript';
 import { startBackend } from '../backend/startBackend';
 import { EMULATOR_LOG_NAME } from '../backend/startEmulators';
 import { DEV_FUNCTIONS, getBuildOptions } from '../functions/functionsBundle';
 import { forkServer } from './forkServer';
+
+/** The emulator reloads the functions whenever their bundle is written. */
+async function watchFunctions({ addCleanup }: ScriptContext): Promise<void> {
+  const functionsBuild = await esbuild.context(getBuildOptions(DEV_FUNCTIONS));
+  addCleanup(functionsBuild.dispose);
+  await functionsBuild.watch();
+}
 
 function printSummary(): void {
   const aiService = hasRealAiService(process.env)
@@ -35,7 +46,7 @@ function printSummary(): void {
 }
 
 void runScript(async context => {
-  const { addCleanup, signal } = context;
+  const { signal } = context;
   const stopRequested = waitForAbort(signal).then(() =>
     console.log('\nStopping…'),
   );
@@ -49,7 +60,8 @@ void runScript(async context => {
   // The preview does not need Metro, so it neither waits for it nor stops with it.
   void forkServer('metro', context);
   const previewStarted = forkServer('preview', context);
-  const emulators = await startBackend(addCleanup, DATA_DIRECTORY);
+  await watchFunctions(context);
+  const emulators = await startBackend(context, DATA_DIRECTORY);
   const isPreviewRunning = await previewStarted;
   if (signal.aborted) {
     return;
@@ -57,10 +69,6 @@ void runScript(async context => {
   if (!isPreviewRunning) {
     throw new Error('The preview did not start.');
   }
-
-  const functionsBuild = await esbuild.context(getBuildOptions(DEV_FUNCTIONS));
-  addCleanup(functionsBuild.dispose);
-  await functionsBuild.watch();
 
   printSummary();
   await Promise.race([stopRequested, emulators.exited]);

@@ -16,7 +16,7 @@ import { RecordScreen } from 'src/record/RecordScreen';
 import { SpinScreen } from 'src/spin/SpinScreen';
 
 import { createLinking } from './linking';
-import { selectRootRoute } from './rootRoute';
+import { hasPracticeRoutes, selectRootRoute } from './rootRoute';
 import type { StackParamList } from './routes';
 import { SLIDE_UP_OPTIONS, Stack, STACK_OPTIONS } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -29,7 +29,7 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
   const [isReady, setIsReady] = useState(false);
   const rootRoute = useAccountState(selectRootRoute);
   const linking = useMemo(() => createLinking(rootRoute), [rootRoute]);
-  const canPractise = rootRoute === 'Walkthrough' || rootRoute === 'Tabs';
+  const canPractise = hasPracticeRoutes(rootRoute);
   useReminderPress(navigationRef, isReady && canPractise);
 
   function handleReady() {

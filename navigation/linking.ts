@@ -1,6 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 
-import type { RootRoute } from './rootRoute';
+import { hasPracticeRoutes, type RootRoute } from './rootRoute';
 import type { StackParamList } from './routes';
 
 /** A link that launches the app opens its screen above `rootRoute`, so that back stays in the app. */

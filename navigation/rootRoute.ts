@@ -12,3 +12,8 @@ export function selectRootRoute(state: AccountState): RootRoute {
   }
   return state.user.walkthroughDone ? 'Tabs' : 'Walkthrough';
 }
+
+/** True when Spin and the screens that follow it are in the stack's routes. */
+export function hasPracticeRoutes(rootRoute: RootRoute): boolean {
+  return rootRoute === 'Walkthrough' || rootRoute === 'Tabs';
+}

@@ -83,7 +83,11 @@ const createStyles = (colors: Palette) =>
     },
     compact: { minHeight: MIN_TOUCH_SIZE },
     solid: { backgroundColor: colors.primary },
-    outline: { borderWidth: 1.5, borderColor: colors.border },
+    outline: {
+      borderWidth: 1.5,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
     onPrimary: { backgroundColor: colors.onPrimary },
     danger: { backgroundColor: colors.dangerFill },
     text: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0 },

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from 'constants/theme/layout';
+import { radii, spacing } from 'constants/theme/layout';
+import type { Palette } from 'constants/theme/palette';
 import type { SurfaceTone } from 'constants/theme/tones';
 import { useAnnouncement } from 'hooks/useAnnouncement';
+import { useThemedStyles } from 'hooks/useTheme';
 
 import type { IconComponent } from './Icon';
 import { IconTile } from './IconTile';
@@ -29,12 +31,16 @@ export function StateView({
   body,
   children,
 }: StateViewProps) {
+  const styles = useThemedStyles(createStyles);
   useAnnouncement(title);
+
   return (
     <View style={styles.container}>
       <View style={styles.illustration}>
         {icon ? (
-          <IconTile icon={icon} tone={tone} size={96} isRound />
+          <View style={styles.iconRim}>
+            <IconTile icon={icon} tone={tone} size={88} isRound />
+          </View>
         ) : (
           illustration
         )}
@@ -54,13 +60,19 @@ export function StateView({
   );
 }
 
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    gap: spacing.xl,
-    paddingVertical: spacing.xl,
-  },
-  illustration: { alignItems: 'center' },
-  texts: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    container: {
+      flexGrow: 1,
+      justifyContent: 'center',
+      gap: spacing.xl,
+      paddingVertical: spacing.xl,
+    },
+    illustration: { alignItems: 'center' },
+    iconRim: {
+      padding: 6,
+      borderRadius: radii.pill,
+      backgroundColor: colors.card,
+    },
+    texts: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  });

@@ -7,9 +7,11 @@ import { Panel } from 'components/Panel';
 import { Row } from 'components/Row';
 import { Text } from 'components/Text';
 import { IconWheel } from 'components/wheel/IconWheel';
+import { spacing } from 'constants/theme/layout';
 
 /** The fraction of the wheel's height that shows above the panel's bottom edge. */
-const VISIBLE_WHEEL_FRACTION = 0.74;
+const VISIBLE_WHEEL_FRACTION = 0.75;
+const MIN_WHEEL_SIZE = 120;
 
 /** Takes the height that the form leaves free, and sizes its wheel to fit. */
 export function SignInHero() {
@@ -31,7 +33,7 @@ export function SignInHero() {
         </Text>
       </Row>
       <View onLayout={fitWheel} style={styles.wheelArea}>
-        {wheelSize > 0 && (
+        {wheelSize >= MIN_WHEEL_SIZE && (
           <IconWheel
             size={wheelSize}
             style={[
@@ -46,7 +48,7 @@ export function SignInHero() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, maxHeight: 330, paddingBottom: 0 },
-  wheelArea: { flexGrow: 1, minHeight: 90, alignItems: 'center' },
+  panel: { flexGrow: 1, gap: spacing.xl, maxHeight: 330, paddingBottom: 0 },
+  wheelArea: { flexGrow: 1, alignItems: 'center' },
   wheel: { position: 'absolute' },
 });

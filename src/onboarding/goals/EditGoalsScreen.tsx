@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from 'components/Button';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { Text } from 'components/Text';
 import { useToast } from 'hooks/useToast';
 import type { ScreenProps } from 'navigation/routes';
 
-import { GoalFormFooter } from './GoalFormFooter';
 import { ScenarioPicker } from './ScenarioPicker';
 import { SkillPicker } from './SkillPicker';
 import { useGoalForm } from './useGoalForm';
@@ -21,10 +21,17 @@ export function EditGoalsScreen({ navigation }: ScreenProps<'EditGoals'>) {
 
   return (
     <Screen
+      scrollRef={form.scrollRef}
       header={
         <ScreenHeader title={t('edit.title')} onBack={navigation.goBack} />
       }
-      footer={<GoalFormFooter form={form} submitLabel={t('edit.save')} />}
+      footer={
+        <Button
+          label={t('edit.save')}
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
+        />
+      }
     >
       <Text role="heading" variant="title">
         {t('scenariosTitle')}

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from 'components/Button';
 import { Screen } from 'components/Screen';
 import { Text } from 'components/Text';
 
-import { GoalFormFooter } from './GoalFormFooter';
 import { ScenarioPicker } from './ScenarioPicker';
 import { SkillPicker } from './SkillPicker';
 import { useGoalForm } from './useGoalForm';
@@ -14,10 +14,12 @@ export function GoalsScreen() {
   const form = useGoalForm();
   return (
     <Screen
+      scrollRef={form.scrollRef}
       footer={
-        <GoalFormFooter
-          form={form}
-          submitLabel={t('common:actions.continue')}
+        <Button
+          label={t('common:actions.continue')}
+          isLoading={form.isSaving}
+          onPress={form.submitForm}
         />
       }
     >

@@ -2,6 +2,7 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { FieldError } from 'components/FieldError';
 import { SCENARIO_ICONS } from 'components/icons';
 import { IconTile } from 'components/IconTile';
 import { OptionCard } from 'components/OptionCard';
@@ -16,7 +17,7 @@ import {
 
 export function ScenarioPicker({ control }: { control: Control<Goal> }) {
   const { t } = useTranslation(['goals', 'common']);
-  const { field } = useController({ control, name: 'scenarios' });
+  const { field, fieldState } = useController({ control, name: 'scenarios' });
   const isFull = field.value.length === MAX_GOAL_SCENARIOS;
 
   function toggleScenario(scenario: Scenario) {
@@ -29,9 +30,13 @@ export function ScenarioPicker({ control }: { control: Control<Goal> }) {
 
   return (
     <>
-      <Text tone="secondary">
-        {t(isFull ? 'scenariosFullHint' : 'scenariosHint')}
-      </Text>
+      {fieldState.invalid ? (
+        <FieldError message={t('missingScenario')} />
+      ) : (
+        <Text tone="secondary">
+          {t(isFull ? 'scenariosFullHint' : 'scenariosHint')}
+        </Text>
+      )}
       {SCENARIOS.map(scenario => {
         const isSelected = field.value.includes(scenario);
         return (

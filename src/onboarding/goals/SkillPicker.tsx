@@ -1,19 +1,21 @@
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from 'components/FieldError';
 import { Row } from 'components/Row';
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { MIN_TOUCH_SIZE, radii, spacing } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
+import { typography } from 'constants/theme/typography';
 import { type Goal, SKILLS } from 'domain/goal';
 import { useThemedStyles } from 'hooks/useTheme';
 
 export function SkillPicker({ control }: { control: Control<Goal> }) {
   const { t } = useTranslation(['goals', 'common']);
   const styles = useThemedStyles(createStyles);
-  const { field } = useController({ control, name: 'focusSkill' });
+  const { field, fieldState } = useController({ control, name: 'focusSkill' });
 
   return (
     <>
@@ -38,11 +40,14 @@ export function SkillPicker({ control }: { control: Control<Goal> }) {
           );
         })}
       </Row>
-      {field.value && (
-        <Text variant="caption" tone="secondary">
-          {t(`skillDescriptions.${field.value}`)}
-        </Text>
-      )}
+      <View style={styles.note}>
+        {fieldState.invalid && <FieldError message={t('missingSkill')} />}
+        {field.value && (
+          <Text variant="caption" tone="secondary">
+            {t(`skillDescriptions.${field.value}`)}
+          </Text>
+        )}
+      </View>
     </>
   );
 }
@@ -50,6 +55,7 @@ export function SkillPicker({ control }: { control: Control<Goal> }) {
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     title: { marginTop: spacing.sm },
+    note: { minHeight: typography.caption.lineHeight },
     option: {
       justifyContent: 'center',
       minHeight: MIN_TOUCH_SIZE,

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm, useWatch } from 'react-hook-form';
+import { useRef } from 'react';
+import { type FieldErrors, useForm } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 
-import { goalSchema } from 'domain/goal';
+import { type Goal, goalSchema } from 'domain/goal';
 import { useAccountActions, useAccountState } from 'hooks/useAccount';
 import { useMutation } from 'hooks/useMutation';
 
@@ -11,26 +13,31 @@ export function useGoalForm(onSaved?: () => void) {
   const savedGoal = useAccountState(state => state.goal);
   const actions = useAccountActions();
   const { runMutation, isPending } = useMutation();
+  const scrollRef = useRef<ScrollView>(null);
   const { control, handleSubmit } = useForm({
     resolver,
     defaultValues: savedGoal ?? { scenarios: [] },
   });
-  const values = useWatch({ control });
 
-  const saveGoal = handleSubmit(async goal => {
+  async function saveGoal(goal: Goal) {
     const result = await runMutation(() => actions.saveGoal(goal));
     if (result.status === 'succeeded') {
       onSaved?.();
     }
-  });
+  }
+
+  function scrollToError(errors: FieldErrors<Goal>) {
+    if (errors.scenarios) {
+      scrollRef.current?.scrollTo({ y: 0 });
+    } else {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
 
   return {
     control,
-    isValid: goalSchema.safeParse(values).success,
-    hasScenario: Boolean(values.scenarios?.length),
+    scrollRef,
     isSaving: isPending,
-    saveGoal,
+    submitForm: handleSubmit(saveGoal, scrollToError),
   };
 }
-
-export type GoalForm = ReturnType<typeof useGoalForm>;

@@ -1,0 +1,61 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createSeedAccount, DEFAULT_UID } from 'dev/seed/createSeedAccount';
+import { renderApp } from 'dev/testing/renderApp';
+
+const getSaveButton = () => screen.getByRole('button', { name: 'Save goals' });
+
+async function openEditGoals() {
+  const app = await renderApp({
+    account: createSeedAccount({
+      goal: { scenarios: ['interview'], focusSkill: 'confidence' },
+    }),
+  });
+  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await app.user.press(await screen.findByRole('button', { name: /^Goals/ }));
+  return app;
+}
+
+it('starts from the saved goal', async () => {
+  await openEditGoals();
+
+  expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent(
+    'Job interviews',
+  );
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(
+    'Confidence',
+  );
+});
+
+it('saves the changed goal to the account', async () => {
+  const { services, user } = await openEditGoals();
+  await user.press(screen.getByRole('radio', { name: 'Pace' }));
+
+  await user.press(getSaveButton());
+
+  await waitFor(() =>
+    expect(services.server.getAccount(DEFAULT_UID).goal).toEqual({
+      scenarios: ['interview'],
+      focusSkill: 'pace',
+    }),
+  );
+});
+
+it('returns to Settings after saving', async () => {
+  const { user } = await openEditGoals();
+
+  await user.press(getSaveButton());
+
+  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeSelected();
+});
+
+it('stays open when the save fails', async () => {
+  const { services, user } = await openEditGoals();
+  await user.press(screen.getByRole('radio', { name: 'Pace' }));
+  services.keyValueStorage.setWriteError(new Error('Disk full'));
+
+  await user.press(getSaveButton());
+  await screen.findByText(/We couldn't save that/);
+
+  expect(screen.getByRole('radio', { name: 'Pace' })).toBeChecked();
+});

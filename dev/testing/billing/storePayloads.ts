@@ -53,3 +53,21 @@ export function createPlaySubscription(
     ...changes,
   };
 }
+
+export const REFUNDED_AT = Date.parse('2027-01-12T00:00:00Z');
+export const RENEWED_UNTIL = Date.parse('2027-03-10T00:00:00Z');
+
+/** Changes to APP_STORE_TRANSACTION. */
+export const APP_STORE_REFUND = {
+  revocationDate: REFUNDED_AT,
+  signedDate: REFUNDED_AT,
+};
+
+/** Changes to APP_STORE_TRANSACTION. */
+export const APP_STORE_RENEWAL = {
+  transactionId: '2000000002',
+  transactionReason: 'RENEWAL',
+  purchaseDate: EXPIRES_AT,
+  expiresDate: RENEWED_UNTIL,
+  signedDate: EXPIRES_AT,
+};

@@ -1,18 +1,18 @@
 import { createAppStoreSigner } from 'dev/testing/billing/createAppStoreSigner';
 import {
+  APP_STORE_REFUND,
   APP_STORE_RENEWAL_INFO,
   APP_STORE_TRANSACTION,
   EXPIRES_AT,
   NOW,
   PURCHASED_AT,
+  REFUNDED_AT,
 } from 'dev/testing/billing/storePayloads';
 
 import { calculateSubscription, mergePurchases } from '../purchase';
 import { verifyAppStoreReceipt } from './verifyAppStoreReceipt';
 
-const REFUNDED_AT = Date.parse('2027-01-12');
 const GRACE_EXPIRES_AT = Date.parse('2027-02-26');
-const REFUND = { revocationDate: REFUNDED_AT, signedDate: REFUNDED_AT };
 
 let signer;
 
@@ -42,7 +42,7 @@ describe('verifyAppStoreReceipt', () => {
     ['a sandbox', 'active', { environment: 'Sandbox' }, EXPIRES_AT],
     ['a free trial', 'trial', { offerDiscountType: 'FREE_TRIAL' }, EXPIRES_AT],
     ['an expired', 'expired', { expiresDate: NOW }, NOW],
-    ['a refunded', 'expired', REFUND, REFUNDED_AT],
+    ['a refunded', 'expired', APP_STORE_REFUND, REFUNDED_AT],
   ])(
     'gives %s transaction the status %s',
     async (_, proStatus, changes, proExpiresAt) => {
@@ -56,7 +56,7 @@ describe('verifyAppStoreReceipt', () => {
   );
 
   it('keeps a refund when the earlier transaction is replayed', async () => {
-    const refund = await verifyReceipt(REFUND);
+    const refund = await verifyReceipt(APP_STORE_REFUND);
     const replay = await verifyReceipt({});
 
     const purchase = mergePurchases(refund.purchase, replay.purchase);

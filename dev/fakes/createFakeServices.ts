@@ -14,6 +14,7 @@ import { createFakePermissions } from './createFakePermissions';
 import { createFakePlayer } from './createFakePlayer';
 import { createFakeRecorder } from './createFakeRecorder';
 import { createFakeReminders } from './createFakeReminders';
+import { FAKE_LEGAL_URLS } from './legalUrls';
 import { createFakeServer } from './server/createFakeServer';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -37,10 +38,7 @@ export function createFakeServices({
     device: createFakeDevice(),
     fileSystem,
     keyValueStorage: createFakeKeyValueStorage(),
-    legalUrls: {
-      terms: 'https://spoke.invalid/terms',
-      privacy: 'https://spoke.invalid/privacy',
-    },
+    legalUrls: FAKE_LEGAL_URLS,
     mediaTools: createFakeMediaTools(fileSystem),
     permissions: createFakePermissions(),
     player: createFakePlayer(),

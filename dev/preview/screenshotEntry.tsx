@@ -7,7 +7,7 @@ import type { AppServices } from 'services/AppServices';
 
 import { Silhouette } from './adapters/Silhouette';
 import { TimePicker } from './adapters/TimePicker';
-import { launchApp } from './phone/launchApp';
+import { closeApp, launchApp } from './phone/launchApp';
 
 /** Gives a picture to the fake components, which render nothing. */
 function addVisibleComponents(services: FakeServices): AppServices {
@@ -35,20 +35,13 @@ function addVisibleComponents(services: FakeServices): AppServices {
   };
 }
 
-let unmountApp = () => {};
-
 /** Runs the app on the in-memory fakes, any number of times in one page load. */
 const screenshotHost = {
   createFakeServices,
   signInToAccount,
-  async launchApp(services: FakeServices): Promise<void> {
-    unmountApp = await launchApp(addVisibleComponents(services));
-  },
-  closeApp(): void {
-    unmountApp();
-    // The navigator would read the previous screen's path as a link.
-    history.replaceState(null, '', '/screenshot.html');
-  },
+  launchApp: (services: FakeServices) =>
+    launchApp(addVisibleComponents(services)),
+  closeApp,
 };
 
 declare global {

@@ -1,14 +1,17 @@
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { transformFileAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type DepOptimizationOptions } from 'vite';
 
-import sourceDirectories from '../../sourceDirectories.js';
 import { LOOPBACK_HOST, PORT_OFFSET, PORTS } from '../ports';
 
 const PREVIEW_DIRECTORY = import.meta.dirname;
 const ROOT_DIRECTORY = path.resolve(PREVIEW_DIRECTORY, '../..');
+const sourceDirectories: string[] = createRequire(import.meta.url)(
+  '../../sourceDirectories',
+);
 
 // The `.web` extensions select the browser files of libraries. The app has none.
 const EXTENSIONS = [

@@ -23,20 +23,19 @@ export function SystemBars({ services }: { services: AppServices }) {
 
   return (
     <>
-      <svg width="0" height="0">
-        <clipPath id="status-time">
-          <text y="13">
-            {toWallClock(now, device.getTimeZone()).time.replace(/^0/, '')}
-          </text>
-        </clipPath>
-        <clipPath id="status-icons">
+      <div
+        className="status-bar"
+        data-time={toWallClock(now, device.getTimeZone()).time.replace(
+          /^0/,
+          '',
+        )}
+      >
+        <svg width="48" height="16" fill="currentColor">
           <path d={isOnline ? WIFI_PATH : AIRPLANE_PATH} />
           <rect x="23" y="2.5" width="22" height="11" rx="3.5" />
           <rect x="46" y="6" width="1.5" height="4" rx="0.75" />
-        </clipPath>
-      </svg>
-      <div className="status-time" />
-      <div className="status-icons" />
+        </svg>
+      </div>
       <div className="home-indicator" />
     </>
   );

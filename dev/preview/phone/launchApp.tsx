@@ -1,18 +1,29 @@
 import './phone.css';
 
+import type { Root } from 'react-dom/client';
+
 import type { AppServices } from 'services/AppServices';
 
 import { App } from '../../../App';
 import { renderInto } from '../renderInto';
 import { SystemBars } from './SystemBars';
 
-/** Resolves with the function that closes the app. */
-export async function launchApp(services: AppServices): Promise<() => void> {
+const PAGE_PATH = location.pathname;
+
+let roots: Root[] = [];
+
+export async function launchApp(services: AppServices): Promise<void> {
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map(font => font.load()));
-  const roots = [
+  roots = [
     renderInto('root', <App services={services} />),
     renderInto('system-bars', <SystemBars services={services} />),
   ];
-  return () => roots.forEach(root => root.unmount());
+}
+
+export function closeApp(): void {
+  roots.forEach(root => root.unmount());
+  roots = [];
+  // The next launch would read the last screen's path as a link.
+  history.replaceState(null, '', PAGE_PATH);
 }

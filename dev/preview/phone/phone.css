@@ -35,38 +35,26 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-#system-bars > * {
+/* The blend mode makes the bars dark on a light screen, since StatusBar does nothing in a browser. */
+.status-bar,
+.home-indicator {
   position: fixed;
   z-index: 100000;
+  color: white;
+  mix-blend-mode: difference;
   pointer-events: none;
 }
 
-/* Black on a light background and white on a dark one, since StatusBar does nothing in a browser. */
-.status-time,
-.status-icons,
-.home-indicator {
-  backdrop-filter: grayscale(1) invert(1) contrast(100);
+.status-bar {
+  inset: calc(var(--inset-top) * 0.55 - 8px) calc(var(--inset-top) * 0.62) auto;
+  display: flex;
+  justify-content: space-between;
+  font: 15px/16px PlusJakartaSans-SemiBold;
 }
 
-.status-time,
-.status-icons {
-  top: calc(var(--inset-top) * 0.55 - 8px);
-  width: 48px;
-  height: 16px;
-}
-
-.status-time {
-  left: calc(var(--inset-top) * 0.68);
-  clip-path: url(#status-time);
-}
-
-.status-icons {
-  right: calc(var(--inset-top) * 0.55);
-  clip-path: url(#status-icons);
-}
-
-#status-time {
-  font: 15px PlusJakartaSans-SemiBold;
+/* Generated content is invisible to a test that looks for a time in the app. */
+.status-bar::before {
+  content: attr(data-time);
 }
 
 .home-indicator {
@@ -75,6 +63,7 @@ body > [style*='safe-area-inset'] {
   width: 134px;
   height: 5px;
   border-radius: 3px;
+  background: currentColor;
 }
 
 /* Phones of this height have a home button and no notch. */
@@ -84,7 +73,7 @@ body > [style*='safe-area-inset'] {
     --inset-bottom: 0px;
   }
 
-  #status-time {
+  .status-bar {
     font-size: 13px;
   }
 

@@ -1,4 +1,8 @@
-import { type Feedback, MIN_PAUSE_SEC, type WordTiming } from 'domain/feedback';
+import {
+  MIN_PAUSE_SEC,
+  type TimeRange,
+  type WordTiming,
+} from 'domain/feedback';
 
 import type { Random } from './createRandom';
 
@@ -16,7 +20,8 @@ function createGapSec(word: string, random: Random): number {
   return word.endsWith(',') ? 0.25 : 0.02;
 }
 
-function createWordTimings(
+/** Spreads `words` over the recording, with pauses between sentences. */
+export function createWordTimings(
   words: string[],
   durationSec: number,
   random: Random,
@@ -43,20 +48,21 @@ function createWordTimings(
   }));
 }
 
-/** Spreads `words` over the recording, with pauses and a waveform that agree with them. */
-export function createSpeechTimings(
-  words: string[],
-  durationSec: number,
-  random: Random,
-): Pick<Feedback, 'wordTimings' | 'pauses' | 'waveformPeaks'> {
-  const wordTimings = createWordTimings(words, durationSec, random);
-  const pauses = wordTimings
+export function findPauses(wordTimings: WordTiming[]): TimeRange[] {
+  return wordTimings
     .map(({ endSec }, index) => ({
       startSec: endSec,
       endSec: wordTimings[index + 1]?.startSec ?? endSec,
     }))
     .filter(({ startSec, endSec }) => endSec - startSec >= MIN_PAUSE_SEC);
-  const waveformPeaks = Array.from({ length: PEAK_COUNT }, (_, index) => {
+}
+
+export function createWaveformPeaks(
+  pauses: TimeRange[],
+  durationSec: number,
+  random: Random,
+): number[] {
+  return Array.from({ length: PEAK_COUNT }, (_, index) => {
     const timeSec = ((index + 0.5) * durationSec) / PEAK_COUNT;
     const isSilent = pauses.some(
       ({ startSec, endSec }) => startSec < timeSec && timeSec < endSec,
@@ -65,5 +71,4 @@ export function createSpeechTimings(
       ? 0.03
       : roundToHundredths(0.15 + 0.85 * random.getNumber(0, 1) ** 2);
   });
-  return { wordTimings, pauses, waveformPeaks };
 }

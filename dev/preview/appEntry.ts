@@ -1,0 +1,28 @@
+import { getBackendStatus } from 'dev/servers/control/controlClient';
+
+import { failFetchWhileOffline } from './adapters/network';
+import { deviceSource } from './adapters/recorder/deviceSource';
+import { sampleSource } from './adapters/recorder/sampleSource';
+import {
+  createPreviewControls,
+  type PreviewControls,
+} from './createPreviewControls';
+import { createPreviewServices } from './createPreviewServices';
+import { launchApp } from './phone/launchApp';
+import { configureServers, getSettings } from './settings';
+
+async function startPreview(): Promise<PreviewControls> {
+  // The servers forget their configuration when they restart, and the browser does not.
+  const [{ hasRealAiService }] = await Promise.all([
+    getBackendStatus(),
+    configureServers(getSettings()),
+  ]);
+  failFetchWhileOffline();
+  const services = createPreviewServices(
+    hasRealAiService ? deviceSource : sampleSource,
+  );
+  await launchApp(services);
+  return createPreviewControls(services);
+}
+
+window.previewControls = startPreview();

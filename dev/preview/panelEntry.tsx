@@ -1,0 +1,7 @@
+import './panel/layout.css';
+import './panel/controls.css';
+
+import { PreviewPage } from './panel/PreviewPage';
+import { renderInto } from './renderInto';
+
+renderInto('root', <PreviewPage />);

@@ -7,10 +7,15 @@ import type { ProFeature } from 'domain/entitlement';
 
 import { listBenefits } from './benefits';
 
-export function BenefitList({ firstFeature }: { firstFeature?: ProFeature }) {
+interface BenefitListProps {
+  title?: string;
+  firstFeature?: ProFeature;
+}
+
+export function BenefitList({ title, firstFeature }: BenefitListProps) {
   const { t } = useTranslation('paywall');
   return (
-    <ListGroup title={t('benefitsTitle')}>
+    <ListGroup title={title}>
       {listBenefits(firstFeature).map(({ feature, icon }) => (
         <ListRow
           key={feature}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from 'components/Button';
+import { Divider } from 'components/Divider';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { spacing } from 'constants/theme/layout';
@@ -11,6 +12,7 @@ import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import { BenefitList } from './BenefitList';
 import { LegalLinks } from './LegalLinks';
 import { NoticeBanner } from './NoticeBanner';
+import { NoticeState } from './NoticeState';
 import { PaywallHero } from './PaywallHero';
 import { PlanCard } from './PlanCard';
 import { PlanSkeleton } from './PlanSkeleton';
@@ -36,6 +38,7 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
   // At large text sizes a pinned footer would cover the plans.
   const isFooterPinned = !useIsNarrowLayout();
   const { notice, runningAction } = actions;
+  const PlansError = isHeroCompact ? NoticeBanner : NoticeState;
 
   const restoreButton = (
     <Button
@@ -49,6 +52,11 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
   );
   const footer = (
     <>
+      {isHeroCompact && isFooterPinned && (
+        <View style={styles.footerEdge}>
+          <Divider />
+        </View>
+      )}
       {notice && selectedPlan && <NoticeBanner notice={notice} />}
       {status === 'loading' && (
         <Button label={t('plansLoading')} isLoading isDisabled />
@@ -69,7 +77,7 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
       <PaywallHero pressedFeature={feature} isCompact={isHeroCompact} />
       {status === 'loading' && <PlanSkeleton />}
       {status === 'store_unreachable' && (
-        <NoticeBanner notice={notice ?? 'storeUnreachable'} />
+        <PlansError notice={notice ?? 'storeUnreachable'} />
       )}
       {status === 'loaded' && (
         <View
@@ -97,4 +105,5 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
 
 const styles = StyleSheet.create({
   plans: { gap: spacing.md },
+  footerEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

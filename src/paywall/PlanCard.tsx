@@ -27,6 +27,7 @@ interface PlanCardProps {
 export function PlanCard({ plan, badge, ...optionProps }: PlanCardProps) {
   const { t } = useTranslation('paywall');
   const name = t(`plans.${plan.id}.name`);
+  const isAnnual = plan.id === 'annual';
   return (
     <OptionCard
       role="radio"
@@ -43,16 +44,16 @@ export function PlanCard({ plan, badge, ...optionProps }: PlanCardProps) {
             {t(`plans.${plan.id}.shortPrice`, { price: plan.displayPrice })}
           </Text>
         </Row>
-        <Row justify="space-between" gap="xs" canWrap>
-          {badge !== null && (
-            <Chip label={badge} tone="success" style={styles.badge} />
-          )}
-          {plan.id === 'annual' && (
-            <Text variant="caption" tone="secondary">
-              {formatMonthlyEquivalent(plan)}
-            </Text>
-          )}
-        </Row>
+        {(isAnnual || badge !== null) && (
+          <Row justify="space-between" gap="xs" canWrap>
+            {badge !== null && <Chip label={badge} tone="success" />}
+            {isAnnual && (
+              <Text variant="caption" tone="secondary">
+                {formatMonthlyEquivalent(plan)}
+              </Text>
+            )}
+          </Row>
+        )}
       </View>
     </OptionCard>
   );
@@ -60,6 +61,5 @@ export function PlanCard({ plan, badge, ...optionProps }: PlanCardProps) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
-  details: { flex: 1 },
-  badge: { marginTop: spacing.xs },
+  details: { flex: 1, gap: spacing.xs },
 });

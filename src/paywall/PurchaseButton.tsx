@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from 'components/Button';
 import { Text } from 'components/Text';
@@ -21,12 +22,14 @@ export function PurchaseButton({ plan, actions }: PurchaseButtonProps) {
   const label = t(plan.trial ? 'actions.startTrial' : 'actions.subscribe');
   return (
     <>
-      <Text variant="caption" tone="secondary" align="center">
-        <Text variant="caption" weight="semibold">
+      <View>
+        <Text variant="caption" weight="semibold" align="center">
           {formatPlanTerms(plan)}
-        </Text>{' '}
-        {t('terms.renewal', { store })}
-      </Text>
+        </Text>
+        <Text variant="caption" tone="secondary" align="center">
+          {t('terms.renewal', { store })}
+        </Text>
+      </View>
       <Button
         label={isPurchasing ? t('actions.purchasing') : label}
         isLoading={isPurchasing}

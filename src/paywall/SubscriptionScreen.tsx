@@ -75,7 +75,7 @@ export function SubscriptionScreen({
           onPress={isRestoring ? undefined : restorePurchases}
         />
       </ListGroup>
-      <BenefitList />
+      <BenefitList title={t('benefitsTitle')} />
     </Screen>
   );
 }

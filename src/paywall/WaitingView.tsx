@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
-import { StateView } from 'components/StateView';
 
+import { NoticeState } from './NoticeState';
 import type { BillingActions } from './useBillingActions';
-import { useNoticeContent } from './useNoticeContent';
 
 interface WaitingViewProps {
   notice: 'pending' | 'unconfirmed';
@@ -17,7 +16,6 @@ interface WaitingViewProps {
 /** Replaces the offer while the store holds an order, so the user is not asked to pay again. */
 export function WaitingView({ notice, actions, onClose }: WaitingViewProps) {
   const { t } = useTranslation();
-  const content = useNoticeContent(notice);
   return (
     <Screen
       header={<ScreenHeader onClose={onClose} />}
@@ -33,7 +31,7 @@ export function WaitingView({ notice, actions, onClose }: WaitingViewProps) {
         )
       }
     >
-      <StateView {...content} />
+      <NoticeState notice={notice} />
     </Screen>
   );
 }

@@ -34,7 +34,7 @@ export interface TestClient extends Api {
 /** Sends `body` to a signed upload URL and returns the HTTP status. */
 export async function putObject(
   upload: UploadUrlResponse,
-  body: string,
+  body: BodyInit,
 ): Promise<number> {
   if (upload.status !== 'created') {
     throw new Error(`upload.status must be created, got ${upload.status}`);

@@ -1,30 +1,10 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { AccountCleanup, MediaCleanup } from '../firestore/documents';
 import { getRootReferences } from '../firestore/references';
-import { logError } from '../logError';
+import { runTasks } from '../firestore/runTasks';
 import type { ServerServices } from '../ServerServices';
 import { purgeAccount } from './purgeAccount';
-
-const TASKS_PER_PAGE = 25;
-
-/** Runs the tasks of each page concurrently. A failed task remains for the next run. */
-async function runTasks<Task>(
-  tasks: Query<Task>,
-  runTask: (task: QueryDocumentSnapshot<Task>) => Promise<void>,
-): Promise<void> {
-  const page = await tasks.limit(TASKS_PER_PAGE).get();
-  await Promise.all(
-    page.docs.map(task =>
-      runTask(task).catch((error: unknown) =>
-        logError(`Cleanup task ${task.ref.path} failed`, error),
-      ),
-    ),
-  );
-  if (page.size === TASKS_PER_PAGE) {
-    await runTasks(tasks.startAfter(page.docs.at(-1)), runTask);
-  }
-}
 
 async function cleanUpAccount(
   services: ServerServices,

@@ -5,7 +5,11 @@ import type { ServerServices } from '../ServerServices';
 
 /** Removes the Auth user, documents and media of an account whose user document is deleted. Idempotent. */
 export async function purgeAccount(
-  { auth, bucket, firestore }: ServerServices,
+  {
+    auth,
+    bucket,
+    firestore,
+  }: Pick<ServerServices, 'auth' | 'bucket' | 'firestore'>,
   uid: string,
 ): Promise<void> {
   await unbindPurchases(firestore, uid);

@@ -1,5 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { getDailyWord } from 'content/dailyEntries';
@@ -9,6 +7,7 @@ import { runAccountTransaction } from '../firestore/accountTransaction';
 import { logErrorWithoutMessage } from '../logError';
 import { getObjectName } from '../media/objectNames';
 import type { ServerServices } from '../ServerServices';
+import { withTemporaryDirectory } from '../withTemporaryDirectory';
 import { acquireLease, type LeasedAnalysis } from './acquireLease';
 import { commitAnalysis } from './commitAnalysis';
 import type { AnalysisResult } from './RecordingAnalyser';
@@ -20,24 +19,21 @@ const SERVER_FAULT_RESULT: AnalysisResult = {
   wasTranscribed: true,
 };
 
-async function analyseObject(
+function analyseObject(
   { bucket, recordingAnalyser }: ServerServices,
   objectName: string,
   { session, challenge }: LeasedAnalysis,
 ): Promise<AnalysisResult> {
-  const directory = await mkdtemp(join(tmpdir(), 'spoke-analysis-'));
-  try {
+  return withTemporaryDirectory(async directory => {
     const filePath = join(directory, 'recording');
     await bucket.downloadObject(objectName, filePath);
-    return await recordingAnalyser.analyseRecording({
+    return recordingAnalyser.analyseRecording({
       sessionId: session.id,
       filePath,
       challenge,
       dailyWord: getDailyWord(session.date).word,
     });
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  });
 }
 
 export async function analyseSession(

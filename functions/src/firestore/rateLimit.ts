@@ -21,7 +21,7 @@ export interface RateWindow {
   removeRequest(): void;
 }
 
-/** Reads the requests of the hour before `now`. */
+/** Reads the requests within an hour of `now`. A concurrent request can have a later time. */
 export async function readRateWindow(
   transaction: Transaction,
   { reference, maxRequestsPerHour }: RateLimit,
@@ -29,7 +29,7 @@ export async function readRateWindow(
 ): Promise<RateWindow> {
   const document = (await transaction.get(reference)).data();
   const requestTimes = (document?.requestTimes ?? []).filter(
-    time => now - time < MS_PER_HOUR,
+    time => Math.abs(now - time) < MS_PER_HOUR,
   );
   const limitingTime = requestTimes.at(-maxRequestsPerHour);
 

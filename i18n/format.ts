@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { findChallenge } from 'content/catalogue';
 import { type CalendarDate, countDaysBetween } from 'domain/calendar';
 
 import { i18n } from './i18n';
@@ -63,4 +64,9 @@ export function formatSignedChange(change: number): string {
     return '±0';
   }
   return `${change > 0 ? '+' : MINUS_SIGN}${Math.abs(change)}`;
+}
+
+/** Returns a generic title for an id that this release's catalogue lacks. */
+export function formatChallengeTitle(challengeId: string): string {
+  return findChallenge(challengeId)?.title ?? i18n.t('unknownChallenge');
 }

@@ -6,6 +6,8 @@ import { useMemo, useState } from 'react';
 
 import { useAccountState } from 'hooks/useAccount';
 import { RestoringScreen } from 'src/auth/RestoringScreen';
+import { FeedbackScreen } from 'src/feedback/FeedbackScreen';
+import { ReplayScreen } from 'src/feedback/replay/ReplayScreen';
 import { EditGoalsScreen } from 'src/onboarding/goals/EditGoalsScreen';
 import { GoalsScreen } from 'src/onboarding/goals/GoalsScreen';
 import { ComparisonScreen } from 'src/onboarding/walkthrough/ComparisonScreen';
@@ -77,6 +79,12 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
               component={RecordScreen}
               options={SLIDE_UP_OPTIONS}
             />
+            <Stack.Screen
+              name="Feedback"
+              component={FeedbackScreen}
+              options={SLIDE_UP_OPTIONS}
+            />
+            <Stack.Screen name="Replay" component={ReplayScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

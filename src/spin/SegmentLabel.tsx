@@ -45,6 +45,6 @@ export function SegmentLabel({
 }
 
 const styles = StyleSheet.create({
-  label: { width: 92, alignItems: 'center', gap: 3 },
+  label: { width: 84, alignItems: 'center', gap: 3 },
   title: { lineHeight: 16 },
 });

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from 'components/Button';
+import type { Session } from 'domain/session';
+import { useStartRecording } from 'src/record/useStartRecording';
+
+export function RetakeButton({
+  session,
+  variant,
+}: {
+  session: Session;
+  variant: 'solid' | 'text';
+}) {
+  const { t } = useTranslation('feedback');
+  const startRecording = useStartRecording();
+  const { id: replacedSessionId, date, challengeId } = session;
+
+  return (
+    <Button
+      variant={variant}
+      isCompact={variant === 'text'}
+      label={t('actions.retake')}
+      onPress={() => startRecording({ date, challengeId, replacedSessionId })}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import { useCallback, useState } from 'react';
+
+import { useAccountActions, useAccountState } from 'hooks/useAccount';
+import { useAccountResource } from 'hooks/useAccountResource';
+import { useFeedback } from 'hooks/useFeedback';
+
+export function useReplay(sessionId: string) {
+  const actions = useAccountActions();
+  const session = useAccountState(state => state.sessions[sessionId]);
+  const { feedback } = useFeedback(
+    session?.status === 'scored' ? sessionId : undefined,
+  );
+  const { result, reloadResource } = useAccountResource(
+    useCallback(
+      () => actions.loadReplaySource(sessionId),
+      [actions, sessionId],
+    ),
+  );
+  // A reload yields a new result, with a new signed URL, which clears the error.
+  const [failedResult, setFailedResult] = useState<typeof result | null>(null);
+
+  return {
+    source: result === failedResult ? ({ status: 'error' } as const) : result,
+    feedback,
+    durationSec: session?.durationSec ?? 0,
+    handlePlayerError: () => setFailedResult(result),
+    retryReplay: reloadResource,
+  };
+}

@@ -3,7 +3,9 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 
+import { HistoryScreen } from 'src/history/HistoryScreen';
 import { HomeScreen } from 'src/home/HomeScreen';
+import { IndexScreen } from 'src/progress/IndexScreen';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -18,6 +20,8 @@ export function TabNavigator() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Index" component={IndexScreen} />
+      <Tab.Screen name="History" component={HistoryScreen} />
     </Tab.Navigator>
   );
 }

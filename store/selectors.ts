@@ -1,6 +1,7 @@
 import { CHALLENGES } from 'content/catalogue';
 import type { CalendarDate } from 'domain/calendar';
 import type { Challenge } from 'domain/challenge';
+import type { Skill } from 'domain/goal';
 import {
   getRecordingAccess,
   type RecordingAccess,
@@ -12,7 +13,7 @@ import {
   isUnscoredReason,
   type Session,
 } from 'domain/session';
-import { findTargetSkill } from 'domain/speakingIndex';
+import { findBiggestOpportunity, findTargetSkill } from 'domain/speakingIndex';
 import { selectWheelChallenges } from 'domain/wheel';
 
 import type { AccountState, SessionsById } from './AccountState';
@@ -78,6 +79,15 @@ export function selectSessionPhase(
     return 'offline';
   }
   return status === 'analysing' ? 'analysing' : 'uploading';
+}
+
+export function selectBiggestOpportunity({
+  goal,
+  speakingIndex,
+}: AccountState): Skill | undefined {
+  return goal
+    ? findBiggestOpportunity(speakingIndex, goal.focusSkill)
+    : undefined;
 }
 
 /** Returns a new array with today's six segments; empty without a goal. */

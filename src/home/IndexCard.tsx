@@ -11,34 +11,26 @@ import { Text } from 'components/Text';
 import { spacing } from 'constants/theme/layout';
 import {
   countSessionsUntilUnlock,
-  findBiggestOpportunity,
   getUnlockedSnapshot,
   SESSIONS_TO_UNLOCK_INDEX,
 } from 'domain/speakingIndex';
-import { calculateWeeklyChange } from 'domain/weeklyTrend';
 import { useAccountState } from 'hooks/useAccount';
 import { useAppNavigation } from 'navigation/useAppNavigation';
+import { selectBiggestOpportunity } from 'store/selectors';
 
 import { IndexSummary } from './IndexSummary';
 
 export function IndexCard() {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation(['home', 'common', 'progress']);
   const navigation = useAppNavigation();
   const speakingIndex = useAccountState(state => state.speakingIndex);
-  const focusSkill = useAccountState(state => state.goal?.focusSkill);
-  const today = useAccountState(state => state.today);
   const snapshot = getUnlockedSnapshot(speakingIndex);
-  const opportunity =
-    focusSkill && findBiggestOpportunity(speakingIndex, focusSkill);
+  const opportunity = useAccountState(selectBiggestOpportunity);
 
   return (
     <Card onPress={() => navigation.navigate('Tabs', { screen: 'Index' })}>
       {snapshot ? (
-        <IndexSummary
-          snapshot={snapshot}
-          weeklyChange={calculateWeeklyChange(speakingIndex.snapshots, today)}
-          highlightedSkill={opportunity}
-        />
+        <IndexSummary snapshot={snapshot} highlightedSkill={opportunity} />
       ) : (
         <>
           <Text variant="label" tone="secondary">
@@ -59,7 +51,7 @@ export function IndexCard() {
         <Chip
           icon={Target}
           tone="warning"
-          label={t('index.opportunity', {
+          label={t('progress:opportunity.title', {
             skill: t(`common:skills.${opportunity}`),
           })}
           style={styles.chip}

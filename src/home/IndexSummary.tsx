@@ -1,24 +1,21 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ChangeChip } from 'components/ChangeChip';
 import { Row } from 'components/Row';
 import { Text } from 'components/Text';
 import { type Skill, SKILLS } from 'domain/goal';
 import type { IndexSnapshot } from 'domain/speakingIndex';
-import type { WeeklyChange } from 'domain/weeklyTrend';
+import { OverallIndex } from 'src/progress/OverallIndex';
 
 import { SkillColumn } from './SkillColumn';
 
 interface IndexSummaryProps {
   snapshot: IndexSnapshot;
-  weeklyChange: WeeklyChange | null;
   highlightedSkill?: Skill;
 }
 
 export function IndexSummary({
   snapshot,
-  weeklyChange,
   highlightedSkill,
 }: IndexSummaryProps) {
   const { t } = useTranslation('home');
@@ -29,15 +26,7 @@ export function IndexSummary({
         <Text variant="label" tone="secondary">
           {t('index.title')}
         </Text>
-        <Row canWrap>
-          <Text variant="figure">{snapshot.overall}</Text>
-          {weeklyChange && (
-            <ChangeChip
-              change={weeklyChange.overall}
-              formatLabel={change => t('index.weeklyChange', { change })}
-            />
-          )}
-        </Row>
+        <OverallIndex score={snapshot.overall} />
       </View>
       <Row aria-hidden gap="xs">
         {SKILLS.map(skill => (

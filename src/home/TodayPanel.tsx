@@ -9,6 +9,7 @@ import { Text } from 'components/Text';
 import { spacing } from 'constants/theme/layout';
 import { findChallenge } from 'content/catalogue';
 import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
+import { formatChallengeTitle } from 'i18n/format';
 import { useAppNavigation } from 'navigation/useAppNavigation';
 
 import { TodayIllustration } from './TodayIllustration';
@@ -40,12 +41,9 @@ export function TodayPanel() {
             {t(`today.${phase}.label`)}
           </SectionLabel>
           <Text variant="title" tone="onPrimary">
-            {challenge?.title ??
-              t(
-                challengeId
-                  ? 'today.challengeFallback'
-                  : 'today.not_spun.title',
-              )}
+            {challengeId
+              ? formatChallengeTitle(challengeId)
+              : t('today.not_spun.title')}
           </Text>
           <Text tone="onPrimary">
             {phase === 'scored' ? nextSpinText : t(`today.${phase}.body`)}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from 'components/Screen';
+import { Text } from 'components/Text';
+import { BASELINE_MEAN } from 'domain/percentile';
+import { getUnlockedSnapshot } from 'domain/speakingIndex';
+import { useAccountState } from 'hooks/useAccount';
+
+import { LockedIndex } from './LockedIndex';
+import { OverviewCard } from './OverviewCard';
+import { SkillList } from './SkillList';
+import { TrendsCard } from './TrendsCard';
+
+export function IndexScreen() {
+  const { t } = useTranslation('progress');
+  const snapshot = useAccountState(state =>
+    getUnlockedSnapshot(state.speakingIndex),
+  );
+
+  return (
+    <Screen>
+      <Text role="heading" variant="display">
+        {t('title')}
+      </Text>
+      {snapshot ? (
+        <>
+          <OverviewCard snapshot={snapshot} />
+          <TrendsCard />
+          <SkillList />
+          <Text variant="caption" tone="secondary" align="center">
+            {t('baselineNote', { score: BASELINE_MEAN })}
+          </Text>
+        </>
+      ) : (
+        <LockedIndex />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from 'components/Button';
+import { Card } from 'components/Card';
+import { SegmentedProgress } from 'components/SegmentedProgress';
+import { Text } from 'components/Text';
+import { spacing } from 'constants/theme/layout';
+import {
+  countSessionsUntilUnlock,
+  SESSIONS_TO_UNLOCK_INDEX,
+} from 'domain/speakingIndex';
+import { useAccountState } from 'hooks/useAccount';
+import { useAppNavigation } from 'navigation/useAppNavigation';
+
+import { RadarChart } from './RadarChart';
+
+export function LockedIndex() {
+  const { t } = useTranslation('progress');
+  const navigation = useAppNavigation();
+  const count = useAccountState(state =>
+    countSessionsUntilUnlock(state.speakingIndex),
+  );
+  const draw = useAccountState(state => state.draws[state.today]);
+
+  return (
+    <>
+      <Card>
+        <RadarChart scores={null} />
+        <Text variant="title" align="center">
+          {t('locked.title', { count })}
+        </Text>
+        <Text tone="secondary" align="center">
+          {t('locked.body')}
+        </Text>
+        <SegmentedProgress
+          completedCount={SESSIONS_TO_UNLOCK_INDEX - count}
+          totalCount={SESSIONS_TO_UNLOCK_INDEX}
+          style={styles.progress}
+        />
+      </Card>
+      {draw?.completed ? (
+        <Text tone="secondary" align="center">
+          {t('locked.tomorrow')}
+        </Text>
+      ) : (
+        <Button
+          label={t(draw ? 'locked.open' : 'locked.spin')}
+          onPress={() => navigation.navigate('Spin')}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { alignSelf: 'center', width: 160, marginVertical: spacing.sm },
+});

@@ -14,6 +14,8 @@ interface ChipProps {
   icon?: IconComponent;
   isIconFilled?: boolean;
   isLarge?: boolean;
+  /** Centres the lines of a wrapped label. */
+  isCentered?: boolean;
   /** Makes the chip a button, centred in a 44-point touch target. */
   onPress?: () => void;
   'aria-label'?: string;
@@ -26,6 +28,7 @@ export function Chip({
   icon,
   isIconFilled,
   isLarge = false,
+  isCentered = false,
   onPress,
   'aria-label': accessibilityLabel,
   style,
@@ -53,6 +56,7 @@ export function Chip({
         variant={isLarge ? 'button' : 'caption'}
         weight="semibold"
         tone={textTone}
+        align={isCentered ? 'center' : undefined}
         style={styles.label}
       >
         {label}

@@ -17,17 +17,17 @@ import { withTemporaryDirectory } from 'functions/src/withTemporaryDirectory';
 const VOICES: Record<SampleId, Voice> = {
   confident: {
     name: 'slt',
-    pitchSdHz: 50,
-    sentencePauseSec: 0.6,
+    pitchSdHz: 75,
+    sentencePauseSec: 0.45,
     durationSec: 180,
   },
   hesitant: {
-    name: 'rms',
-    pitchSdHz: 10,
-    sentencePauseSec: 0.9,
+    name: 'awb',
+    pitchSdHz: 18,
+    sentencePauseSec: 1.1,
     durationSec: 180,
   },
-  rushed: { name: 'awb', pitchSdHz: 28, sentencePauseSec: 0, durationSec: 180 },
+  rushed: { name: 'rms', pitchSdHz: 24, sentencePauseSec: 0, durationSec: 180 },
   steady: {
     name: 'rms',
     pitchSdHz: 24,

@@ -29,12 +29,23 @@ interface Segment {
   wordEndTimesSec: number[];
 }
 
+/** Returns the phonemes that flite prints, without its pauses. */
 function runFlite(args: string[]): string[] {
   const output = execFileSync('flite', args, { encoding: 'utf8' });
   return output
     .trim()
     .split(' ')
     .filter(phoneme => !phoneme.startsWith('pau'));
+}
+
+const phonemeCounts = new Map<string, number>();
+
+function countPhonemes(term: string): number {
+  const count =
+    phonemeCounts.get(term) ??
+    runFlite(['-ps', '-t', term, '-o', 'none']).length;
+  phonemeCounts.set(term, count);
+  return count;
 }
 
 function createSilence(durationSec: number): Segment {
@@ -60,8 +71,7 @@ export function synthesiseScript(
     ]);
     let phonemeCount = 0;
     const wordEndTimesSec = splitWords(text).map(word => {
-      const args = ['-ps', '-t', normaliseWord(word), '-o', 'none'];
-      phonemeCount += runFlite(args).length;
+      phonemeCount += countPhonemes(normaliseWord(word));
       const lastPhoneme = phonemes.slice(0, phonemeCount).at(-1);
       return Number(lastPhoneme?.split(':')[1]);
     });

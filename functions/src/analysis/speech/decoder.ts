@@ -30,6 +30,8 @@ const SEARCH_CONFIG: Config = {
 /** WebAssembly memory never shrinks, so each decoder has its own module, which is collected with it. */
 async function createDecoder(config: Config): Promise<Decoder> {
   const { Decoder: ModuleDecoder } = await createModule();
+  // Each module registers a listener on this thread that only rethrows, but retains the module.
+  process.removeAllListeners('uncaughtException');
   return new ModuleDecoder({
     hmm: MODEL_DIRECTORY,
     samprate: SAMPLE_RATE_HZ,
@@ -47,6 +49,14 @@ export async function loadDictionary(): Promise<PronunciationLookup> {
     );
 }
 
+/**
+ * soundswallower 0.6.3 writes one byte past its copy of a file. At a length that is a
+ * multiple of 8 the byte is in the allocator's padding; at others it can corrupt the heap.
+ */
+function padFileContent(content: string): string {
+  return content.padEnd(Math.ceil(content.length / 8) * 8, '\n');
+}
+
 /** The decoder reads a weighted finite-state grammar and its dictionaries only from files. */
 async function initialiseWithGrammar(
   decoder: Decoder,
@@ -56,7 +66,7 @@ async function initialiseWithGrammar(
   try {
     for (const [parameter, content] of Object.entries(grammar)) {
       const filePath = path.join(directory, parameter);
-      await writeFile(filePath, content);
+      await writeFile(filePath, padFileContent(content));
       decoder.set_config(parameter, filePath);
     }
     await decoder.initialize();

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
 import { useBottomInset } from 'hooks/useBottomInset';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import { useThemedStyles } from 'hooks/useTheme';
 
 import { BackgroundGradient } from './BackgroundGradient';
@@ -32,7 +33,7 @@ interface ScreenProps {
   layout?: 'scroll' | 'form' | 'fixed' | 'list';
   /** Pinned above the children. */
   header?: ReactNode;
-  /** Pinned below the children. */
+  /** Pinned below the children. With very large text it scrolls with them, so it cannot fill the screen. */
   footer?: ReactNode;
   /** The scroll view of the `scroll` layout. */
   scrollRef?: Ref<ScrollView>;
@@ -52,10 +53,16 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isNarrowLayout = useIsNarrowLayout();
 
+  const isScrollable = layout === 'scroll' || layout === 'form';
+  const hasPinnedFooter = Boolean(footer) && !(isScrollable && isNarrowLayout);
+  const scrollingFooter = footer && !hasPinnedFooter && (
+    <View style={styles.scrollingFooter}>{footer}</View>
+  );
   const paddedStyle = [
     styles.content,
-    { paddingBottom: footer ? spacing.md : bottomInset },
+    { paddingBottom: hasPinnedFooter ? spacing.md : bottomInset },
     contentStyle,
   ];
   const footerStyle = [styles.footer, { paddingBottom: bottomInset }];
@@ -67,6 +74,7 @@ export function Screen({
       {layout === 'scroll' && (
         <ScrollView ref={scrollRef} contentContainerStyle={paddedStyle}>
           {children}
+          {scrollingFooter}
         </ScrollView>
       )}
       {layout === 'form' && (
@@ -78,6 +86,7 @@ export function Screen({
           contentContainerStyle={paddedStyle}
         >
           {children}
+          {scrollingFooter}
         </KeyboardAwareScrollView>
       )}
       {layout === 'fixed' && (
@@ -86,7 +95,7 @@ export function Screen({
       {layout === 'list' && (
         <View style={[styles.filling, contentStyle]}>{children}</View>
       )}
-      {footer &&
+      {hasPinnedFooter &&
         (layout === 'form' ? (
           <KeyboardStickyView
             offset={{ opened: insets.bottom }}
@@ -112,6 +121,7 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.sm,
     },
+    scrollingFooter: { gap: spacing.sm, marginTop: 'auto' },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,

@@ -11,12 +11,13 @@ import { spacing } from 'constants/theme/layout';
 
 /** The fraction of the wheel's height that shows above the panel's bottom edge. */
 const VISIBLE_WHEEL_FRACTION = 0.75;
-const MIN_WHEEL_SIZE = 120;
+/** With less space than this, the wheel moves beside the logo. */
+const MIN_WHEEL_SIZE = 140;
 
 /** Takes the height that the form leaves free, and sizes its wheel to fit. */
 export function SignInHero() {
   const { t } = useTranslation();
-  const [wheelSize, setWheelSize] = useState(0);
+  const [wheelSize, setWheelSize] = useState<number | null>(null);
 
   function fitWheel({ nativeEvent: { layout } }: LayoutChangeEvent) {
     setWheelSize(
@@ -33,12 +34,14 @@ export function SignInHero() {
         </Text>
       </Row>
       <View onLayout={fitWheel} style={styles.wheelArea}>
-        {wheelSize >= MIN_WHEEL_SIZE && (
+        {wheelSize !== null && (
           <IconWheel
-            size={wheelSize}
+            size={Math.max(wheelSize, MIN_WHEEL_SIZE)}
             style={[
               styles.wheel,
-              { bottom: wheelSize * (VISIBLE_WHEEL_FRACTION - 1) },
+              wheelSize < MIN_WHEEL_SIZE
+                ? styles.cornerWheel
+                : { bottom: wheelSize * (VISIBLE_WHEEL_FRACTION - 1) },
             ]}
           />
         )}
@@ -51,4 +54,5 @@ const styles = StyleSheet.create({
   panel: { flexGrow: 1, gap: spacing.xl, maxHeight: 330, paddingBottom: 0 },
   wheelArea: { flexGrow: 1, alignItems: 'center' },
   wheel: { position: 'absolute' },
+  cornerWheel: { right: -44, bottom: -32 },
 });

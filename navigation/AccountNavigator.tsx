@@ -15,6 +15,10 @@ import { WalkthroughScreen } from 'src/onboarding/walkthrough/WalkthroughScreen'
 import { PaywallScreen } from 'src/paywall/PaywallScreen';
 import { SubscriptionScreen } from 'src/paywall/SubscriptionScreen';
 import { RecordScreen } from 'src/record/RecordScreen';
+import { PrivacyScreen } from 'src/settings/PrivacyScreen';
+import { ReminderSettingsScreen } from 'src/settings/reminder/ReminderSettingsScreen';
+import { useReminderSchedule } from 'src/settings/reminder/useReminderSchedule';
+import { WidgetHelpScreen } from 'src/settings/widget/WidgetHelpScreen';
 import { SpinScreen } from 'src/spin/SpinScreen';
 
 import { createLinking } from './linking';
@@ -32,6 +36,7 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
   const rootRoute = useAccountState(selectRootRoute);
   const linking = useMemo(() => createLinking(rootRoute), [rootRoute]);
   const canPractise = hasPracticeRoutes(rootRoute);
+  useReminderSchedule();
   useReminderPress(navigationRef, isReady && canPractise);
 
   function handleReady() {
@@ -85,6 +90,12 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
               options={SLIDE_UP_OPTIONS}
             />
             <Stack.Screen name="Replay" component={ReplayScreen} />
+            <Stack.Screen name="Privacy" component={PrivacyScreen} />
+            <Stack.Screen
+              name="ReminderSettings"
+              component={ReminderSettingsScreen}
+            />
+            <Stack.Screen name="WidgetHelp" component={WidgetHelpScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

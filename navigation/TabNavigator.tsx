@@ -6,6 +6,7 @@ import {
 import { HistoryScreen } from 'src/history/HistoryScreen';
 import { HomeScreen } from 'src/home/HomeScreen';
 import { IndexScreen } from 'src/progress/IndexScreen';
+import { SettingsScreen } from 'src/settings/SettingsScreen';
 
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -22,6 +23,7 @@ export function TabNavigator() {
       <Tab.Screen name="Home" component={HomeScreen} />
       <Tab.Screen name="Index" component={IndexScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

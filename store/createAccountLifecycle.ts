@@ -26,7 +26,7 @@ export interface AccountLifecycle {
 export function createAccountLifecycle(
   services: AppServices,
 ): AccountLifecycle {
-  const { auth, crashReporter, keyValueStorage } = services;
+  const { auth, crashReporter, keyValueStorage, reminders } = services;
   const store = createStore<AppState>(() => ({ status: 'loading' }));
   let currentAccount: OpenAccount | null = null;
   let isBackgroundWorkEnabled = false;
@@ -98,6 +98,7 @@ export function createAccountLifecycle(
       }
       await removeActiveUid(keyValueStorage);
       await auth.signOut();
+      await reminders.replaceSchedule([]);
     } finally {
       store.setState({ status: 'signed_out' }, true);
     }

@@ -6,7 +6,6 @@ import path from 'node:path';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { logger } from 'firebase-functions/logger';
 
 import { createAiService } from 'functions/src/analysis/ai/createAiService';
 import { createRecordingAnalyser } from 'functions/src/analysis/createRecordingAnalyser';
@@ -40,7 +39,7 @@ const services: ServerServices = {
     from: 'Spoke <hello@spoke.test>',
   }),
   recordingAnalyser: createRecordingAnalyser({
-    aiService: createAiService(aiSettings, logger),
+    aiService: createAiService(aiSettings, console),
     speechAnalyser: createSpeechAnalyser({
       workerPath: path.join(__dirname, 'speechWorker.js'),
     }),

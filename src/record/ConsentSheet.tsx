@@ -2,7 +2,7 @@ import AudioLines from 'lucide-react-native/icons/audio-lines';
 import EarOff from 'lucide-react-native/icons/ear-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from 'components/BottomSheet';
 import { Button } from 'components/Button';
@@ -11,6 +11,7 @@ import { Row } from 'components/Row';
 import { Text } from 'components/Text';
 import { useAccountActions } from 'hooks/useAccount';
 import { useMutation } from 'hooks/useMutation';
+import { useOpenUrl } from 'hooks/useOpenUrl';
 import { useServices } from 'hooks/useServices';
 
 const DISCLOSURES = [
@@ -36,19 +37,13 @@ export function ConsentSheet({
   const { clock, legalUrls } = useServices();
   const actions = useAccountActions();
   const { runMutation } = useMutation();
+  const openUrl = useOpenUrl();
 
   async function grantConsent() {
     await runMutation(() =>
       actions.updateProfile({ aiConsentAt: clock.now() }),
     );
     onAgree?.();
-  }
-
-  function openPolicy() {
-    void runMutation(
-      () => Linking.openURL(legalUrls.privacy),
-      t('consent.policyFailed'),
-    );
   }
 
   return (
@@ -83,7 +78,7 @@ export function ConsentSheet({
         variant="text"
         isCompact
         label={t('consent.policy')}
-        onPress={openPolicy}
+        onPress={() => openUrl(legalUrls.privacy)}
       />
     </BottomSheet>
   );

@@ -8,7 +8,7 @@ import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { Text } from 'components/Text';
 import { useAppNavigation } from 'navigation/useAppNavigation';
-import { useIsShortScreen } from 'src/record/capture/useIsShortScreen';
+import { useIsShortScreen } from 'hooks/useIsShortScreen';
 
 import { ChallengeWheel } from './ChallengeWheel';
 import { useWheel } from './useWheel';

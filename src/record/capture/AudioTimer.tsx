@@ -6,12 +6,6 @@ import { formatDuration } from 'i18n/format';
 
 import { CountdownDigit } from './CountdownDigit';
 import { TimerRing, type TimerValue } from './TimerRing';
-import { useIsShortScreen } from './useIsShortScreen';
-
-const RING = { size: 222, strokeWidth: 10 };
-const SMALL_RING = { size: 136, strokeWidth: 8 };
-/** Larger text does not fit inside the ring. */
-const MAX_TIMER_FONT_SCALE = 1.2;
 
 interface AudioTimerProps {
   timer: TimerValue;
@@ -21,30 +15,26 @@ interface AudioTimerProps {
 
 export function AudioTimer({ timer, countdownSec }: AudioTimerProps) {
   const { t } = useTranslation('record');
-  const isShortScreen = useIsShortScreen();
 
   return (
     <TimerRing
       timer={timer}
       color="primaryText"
       trackColor="inset"
-      {...(isShortScreen ? SMALL_RING : RING)}
+      size={222}
+      strokeWidth={10}
     >
       {countdownSec === null ? (
         <View accessible role="timer">
           <Text
             variant="figure"
             align="center"
-            maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}
-            style={!isShortScreen && styles.largeTime}
+
+            style={styles.time}
           >
             {formatDuration(timer.elapsedSec)}
           </Text>
-          <Text
-            tone="secondary"
-            align="center"
-            maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}
-          >
+          <Text tone="secondary" align="center">
             {t('status.target', { target: formatDuration(timer.targetSec) })}
           </Text>
         </View>
@@ -56,5 +46,5 @@ export function AudioTimer({ timer, countdownSec }: AudioTimerProps) {
 }
 
 const styles = StyleSheet.create({
-  largeTime: { fontSize: 56, lineHeight: 62, letterSpacing: -2 },
+  time: { fontSize: 56, lineHeight: 62, letterSpacing: -2 },
 });

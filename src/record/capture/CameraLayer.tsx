@@ -5,12 +5,20 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useServices } from 'hooks/useServices';
 import { useColors } from 'hooks/useTheme';
 
+const GRADIENT_STOPS = [
+  { offset: 0, stopOpacity: 0.6 },
+  { offset: 0.16, stopOpacity: 0 },
+  { offset: 0.68, stopOpacity: 0 },
+  { offset: 0.88, stopOpacity: 0.62 },
+  { offset: 1, stopOpacity: 0.8 },
+];
+
 interface CameraLayerProps {
   onReadyChange: (isReady: boolean) => void;
   onError: (error: Error) => void;
 }
 
-/** The full-screen preview, with a gradient that keeps the controls legible on a bright image. */
+/** The full-screen preview, with a gradient that keeps the status bar and the controls legible on a bright image. */
 export function CameraLayer({ onReadyChange, onError }: CameraLayerProps) {
   const { CameraPreview } = useServices().recorder;
   const colors = useColors();
@@ -21,13 +29,13 @@ export function CameraLayer({ onReadyChange, onError }: CameraLayerProps) {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <CameraPreview onReady={() => onReadyChange(true)} onError={onError} />
-      <View style={styles.gradient}>
+      <View style={StyleSheet.absoluteFill}>
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-              <Stop offset="0" stopColor={colors.page} stopOpacity={0} />
-              <Stop offset="0.6" stopColor={colors.page} stopOpacity={0.62} />
-              <Stop offset="1" stopColor={colors.page} stopOpacity={0.8} />
+              {GRADIENT_STOPS.map(stop => (
+                <Stop key={stop.offset} stopColor={colors.page} {...stop} />
+              ))}
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -39,5 +47,4 @@ export function CameraLayer({ onReadyChange, onError }: CameraLayerProps) {
 
 const styles = StyleSheet.create({
   layer: { pointerEvents: 'none' },
-  gradient: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 240 },
 });

@@ -16,7 +16,8 @@ const SIDE_ICON_SIZE = 52;
 
 interface CaptureControlsProps {
   phase: CaptureState['phase'];
-  timer: TimerValue;
+  /** Draws the timer ring around the stop button. */
+  timer?: TimerValue;
   canStart: boolean;
   model: RecordScreenModel;
 }
@@ -53,7 +54,7 @@ export function CaptureControls({
       </View>
       <RecordButton
         phase={phase}
-        timer={isVideo ? timer : undefined}
+        timer={timer}
         isDisabled={isReady && !canStart}
         onPress={isReady ? model.startRecording : model.stopRecording}
       />

@@ -15,11 +15,18 @@ import type { TimerValue } from './TimerRing';
 
 interface CaptureHeaderProps {
   isVideo: boolean;
+  /** The time is shown elsewhere, so the header shows only the status. */
+  hasLargeTimer: boolean;
   timer: TimerValue;
   onClose: () => void;
 }
 
-export function CaptureHeader({ isVideo, timer, onClose }: CaptureHeaderProps) {
+export function CaptureHeader({
+  isVideo,
+  hasLargeTimer,
+  timer,
+  onClose,
+}: CaptureHeaderProps) {
   const { t } = useTranslation(['record', 'common']);
   const styles = useThemedStyles(createStyles);
 
@@ -34,8 +41,12 @@ export function CaptureHeader({ isVideo, timer, onClose }: CaptureHeaderProps) {
         tone={isVideo ? 'overlay' : undefined}
         onPress={onClose}
       />
-      {isVideo && (
-        <Row accessible role="timer" style={styles.timePill}>
+      {!hasLargeTimer && (
+        <Row
+          accessible
+          role="timer"
+          style={[styles.timePill, isVideo && styles.translucent]}
+        >
           {timer.isRunning && <View style={styles.dot} />}
           <Text
             variant="button"
@@ -49,7 +60,7 @@ export function CaptureHeader({ isVideo, timer, onClose }: CaptureHeaderProps) {
           </Text>
         </Row>
       )}
-      {!isVideo && timer.isRunning && (
+      {hasLargeTimer && timer.isRunning && (
         <Row style={styles.statusPill}>
           <View style={styles.dot} />
           <Text variant="caption" weight="semibold">
@@ -71,8 +82,9 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: spacing.lg,
       paddingVertical: 7,
       borderRadius: radii.pill,
-      backgroundColor: colors.overlay,
+      backgroundColor: colors.inset,
     },
+    translucent: { backgroundColor: colors.overlay },
     time: { fontVariant: ['tabular-nums'] },
     statusPill: {
       paddingHorizontal: spacing.md,

@@ -1,5 +1,6 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import VideoOff from 'lucide-react-native/icons/video-off';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -49,37 +50,27 @@ export function CaptureHint({
   }
   if (phase === 'ready' && !setup.hasCamera) {
     return (
-      <Chip
-        icon={VideoOff}
-        tone="primary"
-        label={t('cues.noCamera')}
-        style={styles.chip}
-      />
+      <HintChip icon={VideoOff} tone="primary" label={t('cues.noCamera')} />
     );
   }
   if (phase === 'ready' || phase === 'countdown') {
-    return (
-      <Chip tone={neutralTone} label={t(`cues.${phase}`)} style={styles.chip} />
-    );
+    return <HintChip tone={neutralTone} label={t(`cues.${phase}`)} />;
   }
 
   const cue = getRecordingCue(elapsedSec, challenge.targetSeconds);
   if (cue === 'opening' || cue === 'body') {
-    return (
-      <Chip
-        tone={neutralTone}
-        label={challenge.hints[cue]}
-        style={styles.chip}
-      />
-    );
+    return <HintChip tone={neutralTone} label={challenge.hints[cue]} />;
   }
   return (
-    <Chip
+    <HintChip
       tone={cue === 'nearLimit' ? 'warning' : 'success'}
       label={t(`cues.${cue}`, { remainingSec: MAX_RECORDING_SEC - elapsedSec })}
-      style={styles.chip}
     />
   );
+}
+
+function HintChip(props: ComponentProps<typeof Chip>) {
+  return <Chip isCentered style={styles.chip} {...props} />;
 }
 
 const styles = StyleSheet.create({

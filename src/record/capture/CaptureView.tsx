@@ -9,6 +9,7 @@ import type { Palette } from 'constants/theme/palette';
 import type { Challenge } from 'domain/challenge';
 import { MAX_RECORDING_SEC } from 'domain/media';
 import { useBottomInset } from 'hooks/useBottomInset';
+import { useIsShortScreen } from 'hooks/useIsShortScreen';
 import { useThemedStyles } from 'hooks/useTheme';
 
 import type { CaptureState } from '../recordingState';
@@ -34,12 +35,14 @@ export function CaptureView({ state, challenge, model }: CaptureViewProps) {
   const styles = useThemedStyles(createStyles);
   const paddingTop = useSafeAreaInsets().top;
   const paddingBottom = useBottomInset();
+  const isShortScreen = useIsShortScreen();
   const [isCameraReady, setIsCameraReady] = useState(false);
   const elapsedSec = useStore(progressStore, progress =>
     Math.min(Math.floor(progress.elapsedSec), MAX_RECORDING_SEC),
   );
 
   const isVideo = setup.mediaKind === 'video';
+  const hasLargeTimer = !isVideo && !isShortScreen;
   const countdownSec = state.phase === 'countdown' ? state.remainingSec : null;
   const timer: TimerValue = {
     elapsedSec,
@@ -59,25 +62,25 @@ export function CaptureView({ state, challenge, model }: CaptureViewProps) {
       <View style={[styles.content, { paddingTop, paddingBottom }]}>
         <CaptureHeader
           isVideo={isVideo}
+          hasLargeTimer={hasLargeTimer}
           timer={timer}
           onClose={model.closeScreen}
         />
         <PromptCard isVideo={isVideo} challenge={challenge} />
-        {isVideo ? (
-          <View style={styles.center}>
-            {countdownSec !== null && (
-              <CountdownDigit remainingSec={countdownSec} isOnCamera />
-            )}
-          </View>
-        ) : (
-          <View style={styles.center}>
+        <View style={[styles.center, isVideo && styles.belowFace]}>
+          {hasLargeTimer && (
             <AudioTimer timer={timer} countdownSec={countdownSec} />
+          )}
+          {!hasLargeTimer && countdownSec !== null && (
+            <CountdownDigit remainingSec={countdownSec} isOnCamera={isVideo} />
+          )}
+          {!isVideo && (
             <LevelMeter
               progressStore={progressStore}
               isActive={timer.isRunning}
             />
-          </View>
-        )}
+          )}
+        </View>
         <CaptureHint
           phase={state.phase}
           challenge={challenge}
@@ -87,7 +90,7 @@ export function CaptureView({ state, challenge, model }: CaptureViewProps) {
         {!isVideo && <View style={styles.spacer} />}
         <CaptureControls
           phase={state.phase}
-          timer={timer}
+          timer={hasLargeTimer ? undefined : timer}
           canStart={setup.hasPermissions && (!isVideo || isCameraReady)}
           model={model}
         />
@@ -106,5 +109,6 @@ const createStyles = (colors: Palette) =>
       justifyContent: 'space-evenly',
       gap: spacing.xs,
     },
+    belowFace: { justifyContent: 'flex-end' },
     spacer: { flexGrow: 1, marginTop: -spacing.sm },
   });

@@ -33,12 +33,12 @@ export function CountdownDigit({
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     backdrop: {
-      width: 128,
-      height: 128,
+      width: 96,
+      height: 96,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.pill,
       backgroundColor: colors.overlay,
     },
-    digit: { fontSize: 72, lineHeight: 84, letterSpacing: 0 },
+    digit: { fontSize: 64, lineHeight: 76, letterSpacing: 0 },
   });

@@ -13,12 +13,9 @@ import { radii } from 'constants/theme/layout';
 import { useColors } from 'hooks/useTheme';
 import type { RecordingProgress } from 'services/recorder/Recorder';
 
-import { useIsShortScreen } from './useIsShortScreen';
-
 const BAR_COUNT = 36;
 const BAR_WIDTH = 3;
-const HEIGHT = 48;
-const SMALL_HEIGHT = 28;
+const METER_HEIGHT = 56;
 const SILENT_LEVELS: number[] = new Array(BAR_COUNT).fill(0);
 /** Lasts for one progress interval of the recorder. */
 const BAR_TIMING = { duration: 100, easing: Easing.linear };
@@ -31,7 +28,6 @@ interface LevelMeterProps {
 /** The latest input levels, newest on the right. A new level causes no React render. */
 export function LevelMeter({ progressStore, isActive }: LevelMeterProps) {
   const colors = useColors();
-  const height = useIsShortScreen() ? SMALL_HEIGHT : HEIGHT;
   const levels = useSharedValue(SILENT_LEVELS);
 
   useEffect(() => {
@@ -47,13 +43,12 @@ export function LevelMeter({ progressStore, isActive }: LevelMeterProps) {
   }, [isActive, levels, progressStore]);
 
   return (
-    <View aria-hidden style={[styles.meter, { height }]}>
+    <View aria-hidden style={styles.meter}>
       {SILENT_LEVELS.map((_, index) => (
         <LevelBar
           key={index}
           index={index}
           levels={levels}
-          maxHeight={height}
           color={isActive ? colors.primaryText : colors.controlBorder}
         />
       ))}
@@ -64,15 +59,14 @@ export function LevelMeter({ progressStore, isActive }: LevelMeterProps) {
 interface LevelBarProps {
   index: number;
   levels: SharedValue<number[]>;
-  maxHeight: number;
   color: string;
 }
 
-function LevelBar({ index, levels, maxHeight, color }: LevelBarProps) {
+function LevelBar({ index, levels, color }: LevelBarProps) {
   const animatedStyle = useAnimatedStyle(() => {
     const level = levels.get()[index] ?? 0;
     return {
-      height: withTiming(Math.max(BAR_WIDTH, level * maxHeight), BAR_TIMING),
+      height: withTiming(Math.max(BAR_WIDTH, level * METER_HEIGHT), BAR_TIMING),
     };
   });
   return (
@@ -83,6 +77,11 @@ function LevelBar({ index, levels, maxHeight, color }: LevelBarProps) {
 }
 
 const styles = StyleSheet.create({
-  meter: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  meter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    height: METER_HEIGHT,
+  },
   bar: { width: BAR_WIDTH, borderRadius: radii.pill },
 });

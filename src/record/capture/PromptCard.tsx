@@ -4,9 +4,8 @@ import { Text } from 'components/Text';
 import { radii, spacing } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
 import type { Challenge } from 'domain/challenge';
+import { useIsShortScreen } from 'hooks/useIsShortScreen';
 import { useThemedStyles } from 'hooks/useTheme';
-
-import { useIsShortScreen } from './useIsShortScreen';
 
 interface PromptCardProps {
   isVideo: boolean;

@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native';
 
-const MIN_FULL_LAYOUT_HEIGHT = 740;
+const MIN_FULL_LAYOUT_HEIGHT = 780;
 
-/** True when the prompt and the full-size timer do not both fit at the current text size. */
+/** True when the screen is so short for the text size that a fixed layout must be compact. */
 export function useIsShortScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_FULL_LAYOUT_HEIGHT;

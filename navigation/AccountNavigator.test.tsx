@@ -57,6 +57,12 @@ describe('links', () => {
     expect(await screen.findByText(WALKTHROUGH_TEXT)).toBeOnTheScreen();
   });
 
+  it('does not skip Goals when launched from spoke://spin', async () => {
+    await launchFromLink('spoke://spin', createNewAccount());
+
+    expect(screen.getByText('Pick up to three.')).toBeOnTheScreen();
+  });
+
   it('stays in the Walkthrough when spoke://home is opened during it', async () => {
     await renderApp({ account: createWalkthroughAccount() });
 

@@ -1,7 +1,20 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import type { LinkingOptions, PathConfigMap } from '@react-navigation/native';
 
-import { hasPracticeRoutes, type RootRoute } from './rootRoute';
+import type { RootRoute } from './rootRoute';
 import type { StackParamList } from './routes';
+
+/** The links that are valid above each root. Any other link is ignored. */
+const LINKED_SCREENS: Record<RootRoute, PathConfigMap<StackParamList>> = {
+  Restoring: {},
+  Goals: {},
+  Walkthrough: { Spin: 'spin' },
+  Tabs: {
+    Tabs: { screens: { Home: 'home' } },
+    Spin: 'spin',
+    EditGoals: 'goals',
+    Subscription: 'subscription',
+  },
+};
 
 /** A link that launches the app opens its screen above `rootRoute`, so that back stays in the app. */
 export function createLinking(
@@ -9,13 +22,6 @@ export function createLinking(
 ): LinkingOptions<StackParamList> {
   return {
     prefixes: ['spoke://'],
-    config: {
-      initialRouteName: rootRoute,
-      screens: {
-        Tabs: { screens: { Home: 'home' } },
-        Spin: 'spin',
-        Subscription: 'subscription',
-      },
-    },
+    config: { initialRouteName: rootRoute, screens: LINKED_SCREENS[rootRoute] },
   };
 }

@@ -47,9 +47,6 @@ defineScreenshot('goals/missing-skill', {
 
 defineScreenshot('goals/editing', {
   account: createSeedAccount(),
-  steps: async ({ page }) => {
-    await page.getByRole('tab', { name: 'Settings' }).click();
-    await page.getByRole('button', { name: /^Goals/ }).click();
-    await page.getByText('Save goals').waitFor();
-  },
+  configure: () => window.history.replaceState(null, '', '/goals'),
+  steps: ({ page }) => page.getByText('Save goals').waitFor(),
 });

@@ -1,19 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createSeedAccount, DEFAULT_UID } from 'dev/seed/createSeedAccount';
 import { renderApp } from 'dev/testing/renderApp';
 
 const getSaveButton = () => screen.getByRole('button', { name: 'Save goals' });
 
-async function openEditGoals() {
-  const app = await renderApp({
+function openEditGoals() {
+  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('spoke://goals');
+  return renderApp({
     account: createSeedAccount({
       goal: { scenarios: ['interview'], focusSkill: 'confidence' },
     }),
   });
-  await app.user.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await app.user.press(await screen.findByRole('button', { name: /^Goals/ }));
-  return app;
 }
 
 it('starts from the saved goal', async () => {
@@ -41,12 +40,12 @@ it('saves the changed goal to the account', async () => {
   );
 });
 
-it('returns to Settings after saving', async () => {
+it('goes back after saving', async () => {
   const { user } = await openEditGoals();
 
   await user.press(getSaveButton());
 
-  expect(await screen.findByRole('tab', { name: 'Settings' })).toBeSelected();
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
 });
 
 it('stays open when the save fails', async () => {

@@ -33,7 +33,7 @@ export function EditGoalsScreen({ navigation }: ScreenProps<'EditGoals'>) {
         />
       }
     >
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="heading">
         {t('scenariosTitle')}
       </Text>
       <ScenarioPicker control={form.control} />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from 'components/Text';
@@ -29,11 +30,17 @@ export function TrendOption({
   isSelected,
   onPress,
 }: TrendOptionProps) {
+  const { t } = useTranslation('progress');
   const styles = useThemedStyles(createStyles);
 
   return (
     <Touchable
       role="radio"
+      aria-label={
+        change === null
+          ? name
+          : `${name}, ${t('weeklyChange', { change: formatSignedChange(change) })}`
+      }
       aria-checked={isSelected}
       onPress={onPress}
       style={[styles.option, isSelected && styles.selected]}

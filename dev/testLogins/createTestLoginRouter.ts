@@ -6,8 +6,10 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { saveSeedAccount } from 'dev/emulators/saveSeedAccount';
+import { createFeedback } from 'dev/seed/createFeedback';
 import type { SeedAccount } from 'dev/seed/createSeedAccount';
 import { createTestAccount } from 'dev/seed/testAccounts';
+import { isScoredSession } from 'domain/session';
 import { purgeAccount } from 'functions/src/account/purgeAccount';
 import { getRootReferences } from 'functions/src/firestore/references';
 import type { MediaBucket } from 'functions/src/media/MediaBucket';
@@ -17,6 +19,19 @@ import {
   uploadSampleRecordings,
 } from './sampleSessions';
 import type { TestLogin, TestLoginRequest } from './testLoginClient';
+
+const TIMED_SESSION_COUNT = 60;
+
+/** Word timings and waveforms are most of a feedback document, and only a replay needs them. */
+function omitOldTimings(account: SeedAccount): SeedAccount {
+  const oldFeedback = account.sessions
+    .filter(isScoredSession)
+    .slice(0, -TIMED_SESSION_COUNT)
+    .map(session =>
+      createFeedback(session, { wordTimings: [], waveformPeaks: [] }),
+    );
+  return { ...account, feedback: [...oldFeedback, ...account.feedback] };
+}
 
 /** Serves the requests of testLoginClient.ts. */
 export function createTestLoginRouter(app: App, bucket: MediaBucket): Router {
@@ -44,7 +59,9 @@ export function createTestLoginRouter(app: App, bucket: MediaBucket): Router {
     const account =
       'account' in body
         ? body.account
-        : matchSampleRecordings(createTestAccount(body.name, body.today));
+        : omitOldTimings(
+            matchSampleRecordings(createTestAccount(body.name, body.today)),
+          );
     response.json(await createTestLogin(account));
   });
 }

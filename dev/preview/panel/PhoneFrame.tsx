@@ -33,7 +33,7 @@ export function PhoneFrame() {
         title="Spoke"
         src={APP_PAGE_PATH}
         inert={!isForeground}
-        style={{ width, height, scale, colorScheme }}
+        style={{ width, height, colorScheme, transform: `scale(${scale})` }}
       />
     </div>
   );

@@ -4,7 +4,9 @@ import type { ScoringRequest } from 'functions/src/analysis/ai/ScoringRequest';
 import { selectWording } from './selectWording';
 
 function describeWords(request: ScoringRequest): string {
-  const [hedge] = request.sentences.flatMap(sentence => sentence.hedges);
+  const [hedge] = request.sentences
+    .flatMap(sentence => sentence.hedges)
+    .map(phrase => phrase.replace(/^i\b/, 'I'));
   return hedge
     ? selectWording(request, [
         `You kept going, though “${hedge}” softened a point you could own.`,

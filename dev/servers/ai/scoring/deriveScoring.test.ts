@@ -20,6 +20,12 @@ describe('deriveScoring', () => {
     expect(scoring.fillerLikeIndexes).toEqual([1]);
   });
 
+  it('quotes a hedge with a capital I in the confidence note', () => {
+    expect(scoreTranscript('I guess we won.').confidenceNote).toContain(
+      '“I guess”',
+    );
+  });
+
   it('prefers a sentence without fillers as the strongest', () => {
     const scoring = scoreTranscript('So, um, we won the cup. We won the cup.');
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from 'components/Button';
 import { Divider } from 'components/Divider';
@@ -7,7 +7,7 @@ import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { spacing } from 'constants/theme/layout';
 import type { ProFeature } from 'domain/entitlement';
-import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
+import { useIsShortScreen } from 'hooks/useIsShortScreen';
 
 import { BenefitList } from './BenefitList';
 import { LegalLinks } from './LegalLinks';
@@ -21,9 +21,6 @@ import { PurchaseButton } from './PurchaseButton';
 import type { BillingActions } from './useBillingActions';
 import { usePlans } from './usePlans';
 
-/** Below this height the benefits follow the plans, so that the prices need no scrolling. */
-const MIN_FULL_HERO_HEIGHT = 720;
-
 interface OfferViewProps {
   feature?: ProFeature;
   actions: BillingActions;
@@ -33,10 +30,8 @@ interface OfferViewProps {
 export function OfferView({ feature, actions, onClose }: OfferViewProps) {
   const { t } = useTranslation(['paywall', 'common']);
   const { status, plans, selectedPlan, selectPlan, loadPlans } = usePlans();
-  const { height, fontScale } = useWindowDimensions();
-  const isHeroCompact = height / fontScale < MIN_FULL_HERO_HEIGHT;
-  // At large text sizes a pinned footer would cover the plans.
-  const isFooterPinned = !useIsNarrowLayout();
+  // On a short screen the benefits follow the plans, so the prices need no scrolling.
+  const isHeroCompact = useIsShortScreen();
   const { notice, runningAction } = actions;
   const PlansError = isHeroCompact ? NoticeBanner : NoticeState;
 
@@ -52,7 +47,7 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
   );
   const footer = (
     <>
-      {isHeroCompact && isFooterPinned && (
+      {isHeroCompact && (
         <View style={styles.footerEdge}>
           <Divider />
         </View>
@@ -72,7 +67,7 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
   return (
     <Screen
       header={<ScreenHeader onClose={onClose} trailing={restoreButton} />}
-      footer={isFooterPinned && footer}
+      footer={footer}
     >
       <PaywallHero pressedFeature={feature} isCompact={isHeroCompact} />
       {status === 'loading' && <PlanSkeleton />}
@@ -97,7 +92,6 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
           ))}
         </View>
       )}
-      {!isFooterPinned && footer}
       {isHeroCompact && <BenefitList firstFeature={feature} />}
     </Screen>
   );

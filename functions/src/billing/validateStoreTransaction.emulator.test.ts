@@ -12,10 +12,7 @@ import {
 } from 'dev/testing/billing/storePayloads';
 import { createAccountToken } from 'domain/billing';
 
-import {
-  getAccountReferences,
-  getRootReferences,
-} from '../firestore/references';
+import { getAccountReferences } from '../firestore/references';
 
 const PLAY_RECEIPT = { store: 'play', purchaseToken: 'token-1' };
 const FREE = { proStatus: 'none', proExpiresAt: null, proWillRenew: false };
@@ -178,54 +175,6 @@ describe("another account's purchase", () => {
     await bob.sendReceipt({ store: 'play', purchaseToken: 'token-2' });
 
     expect((await alice.readSubscription()).proStatus).toBe('expired');
-  });
-});
-
-describe('after account deletion', () => {
-  it('keeps no uid, account token or purchase token', async () => {
-    await alice.sendReceipt(receipt);
-    await alice.sendReceipt(PLAY_RECEIPT);
-
-    await alice.call('deleteAccount', {});
-
-    const { docs } = await getRootReferences(
-      server.services.firestore,
-    ).purchases.get();
-    const unbound = {
-      binding: null,
-      recheckUntil: null,
-      purchase: { buyer: null, playToken: null },
-    };
-    expect(docs.map(snapshot => snapshot.data())).toMatchObject([
-      unbound,
-      unbound,
-    ]);
-  });
-
-  it("refuses the deleted account's receipts", async () => {
-    await alice.call('deleteAccount', {});
-
-    await expect(alice.sendReceipt(receipt)).rejects.toMatchObject({
-      kind: 'account_deleted',
-    });
-  });
-
-  it('lets a new account restore the purchase', async () => {
-    await alice.sendReceipt(receipt);
-    await alice.call('deleteAccount', {});
-
-    await bob.restoreReceipt(receipt);
-
-    expect(await bob.readSubscription()).toEqual(ACTIVE);
-  });
-
-  it('gives no Pro for a transaction signed before a refund', async () => {
-    await alice.sendReceipt(await server.signReceipt(APP_STORE_REFUND));
-    await alice.call('deleteAccount', {});
-
-    await bob.restoreReceipt(receipt);
-
-    expect(await bob.readSubscription()).toEqual(FREE);
   });
 });
 

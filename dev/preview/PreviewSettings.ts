@@ -11,6 +11,8 @@ import type {
 
 import type { PhoneSize } from './phone/phoneSizes';
 
+export const SETTINGS_STORAGE_KEY = 'spoke-preview-settings';
+
 /** The simulated conditions of the phone and the servers. They outlast a relaunch. */
 export interface PreviewSettings extends Record<
   `${PermissionName}Permission`,

@@ -11,18 +11,20 @@ import type { AiConfigurationChanges } from 'dev/servers/ai/configuration';
 import type { EpochMs } from 'domain/calendar';
 import type { Clock } from 'services/clock/Clock';
 
-import { DEFAULT_SETTINGS, type PreviewSettings } from './PreviewSettings';
-
-const STORAGE_KEY = 'spoke-preview-settings';
+import {
+  DEFAULT_SETTINGS,
+  type PreviewSettings,
+  SETTINGS_STORAGE_KEY,
+} from './PreviewSettings';
 
 export const useSettings = create(
-  persist(() => DEFAULT_SETTINGS, { name: STORAGE_KEY }),
+  persist(() => DEFAULT_SETTINGS, { name: SETTINGS_STORAGE_KEY }),
 );
 export const getSettings = useSettings.getState;
 
 // The panel and the app are separate documents, which share the settings through localStorage.
 window.addEventListener('storage', ({ key }) => {
-  if (key === STORAGE_KEY) {
+  if (key === SETTINGS_STORAGE_KEY) {
     void useSettings.persist.rehydrate();
   }
 });

@@ -5,6 +5,8 @@ import {
 } from '@playwright/test';
 
 import { DEFAULT_NOW } from 'dev/fakes/createFakeClock';
+import { getLoopbackUrl, PORTS } from 'dev/ports';
+import { SETTINGS_STORAGE_KEY } from 'dev/preview/PreviewSettings';
 import {
   getBackendStatus,
   setServerTime,
@@ -20,6 +22,19 @@ interface Fixtures {
   phone: Phone;
 }
 
+/** A launch sets the server's clock from the stored settings, so they start at the server's time. */
+async function createStorageState() {
+  const { serverTime } = await getBackendStatus();
+  const value = JSON.stringify({
+    state: { clockOffsetMs: serverTime - Date.now() },
+  });
+  const localStorage = [{ name: SETTINGS_STORAGE_KEY, value }];
+  return {
+    cookies: [],
+    origins: [{ origin: getLoopbackUrl(PORTS.preview), localStorage }],
+  };
+}
+
 export const test = baseTest.extend<Fixtures>({
   async openPhone({ browser }, provide) {
     const contexts: BrowserContext[] = [];
@@ -27,14 +42,13 @@ export const test = baseTest.extend<Fixtures>({
     await setServerTime(DEFAULT_NOW);
 
     await provide(async () => {
-      const { serverTime } = await getBackendStatus();
-      const clockOffsetMs = serverTime - Date.now();
-      const context = await browser.newContext();
+      const context = await browser.newContext({
+        storageState: await createStorageState(),
+      });
       contexts.push(context);
       const phone = new Phone(await context.newPage());
       errorLists.push(collectPageErrors(phone.page));
       await phone.launchApp();
-      await phone.updateSettings({ clockOffsetMs });
       return phone;
     });
 

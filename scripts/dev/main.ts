@@ -48,7 +48,9 @@ function printSummary(): void {
 void runScript(async context => {
   const { signal } = context;
   const stopRequested = waitForAbort(signal).then(() =>
-    console.log('\nStopping…'),
+    console.log(
+      '\nStopping… Emulators that are still starting finish that first.',
+    ),
   );
   await checkPrerequisites({
     ...BACKEND_PORTS,

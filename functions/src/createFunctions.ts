@@ -24,7 +24,7 @@ const DEFAULT_OPTIONS = {
 } as const;
 
 /** The temporary directory is in memory, and an analysis can download a 100 MB video. */
-const ANALYSIS_OPTIONS = {
+export const ANALYSIS_OPTIONS = {
   memory: '2GiB',
   cpu: 2,
   timeoutSeconds: ANALYSE_SESSION_TIMEOUT_SEC,

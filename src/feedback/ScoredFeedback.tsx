@@ -2,10 +2,13 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from 'components/Banner';
+import { Button } from 'components/Button';
 import { Row } from 'components/Row';
 import { Spinner } from 'components/Spinner';
 import type { ScoredSession } from 'domain/session';
+import { useAccountState } from 'hooks/useAccount';
 import { useFeedback } from 'hooks/useFeedback';
+import { useReturnToRoot } from 'navigation/useReturnToRoot';
 import { useWalkthroughStepCompletion } from 'src/onboarding/walkthrough/useWalkthroughStepCompletion';
 
 import { ScoreCard } from './cards/ScoreCard';
@@ -15,10 +18,16 @@ import { FeedbackLayout } from './FeedbackLayout';
 export function ScoredFeedback({ session }: { session: ScoredSession }) {
   const { t } = useTranslation(['feedback', 'common']);
   const { status, feedback, reloadFeedback } = useFeedback(session.id);
+  const { returnToRoot, returnLabel } = useReturnToRoot();
+  const isInWalkthrough = useAccountState(({ user }) => !user.walkthroughDone);
   useWalkthroughStepCompletion('feedback', feedback !== null);
 
   return (
-    <FeedbackLayout>
+    <FeedbackLayout
+      footer={
+        isInWalkthrough && <Button label={returnLabel} onPress={returnToRoot} />
+      }
+    >
       <ScoreCard session={session} />
       {feedback && <FeedbackDetails session={session} feedback={feedback} />}
       {status === 'loading' && (

@@ -6,14 +6,24 @@ import { Text } from 'components/Text';
 import { spacing } from 'constants/theme/layout';
 import { BASELINE_MEAN } from 'domain/percentile';
 
+interface ComparisonHeadlineProps {
+  score: number | null;
+  /** Whether a recording exists that can still be scored. */
+  hasUsableRecording: boolean;
+}
+
 function getHeadline(
   t: TFunction<'walkthrough'>,
-  score: number | null,
+  { score, hasUsableRecording }: ComparisonHeadlineProps,
 ): { title: string; body?: string } {
   if (score === null) {
     return {
       title: t('comparison.pending'),
-      body: t('comparison.pendingBody'),
+      body: t(
+        hasUsableRecording
+          ? 'comparison.pendingBody'
+          : 'comparison.noRecordingBody',
+      ),
     };
   }
   const count = Math.abs(score - BASELINE_MEAN);
@@ -29,9 +39,9 @@ function getHeadline(
   };
 }
 
-export function ComparisonHeadline({ score }: { score: number | null }) {
+export function ComparisonHeadline(props: ComparisonHeadlineProps) {
   const { t } = useTranslation('walkthrough');
-  const { title, body } = getHeadline(t, score);
+  const { title, body } = getHeadline(t, props);
 
   return (
     <View style={styles.headline}>

@@ -10,7 +10,7 @@ import { IconText } from 'components/IconText';
 import { Screen } from 'components/Screen';
 import { SegmentedProgress } from 'components/SegmentedProgress';
 import { calculateOverallScore } from 'domain/scores';
-import { isScoredSession } from 'domain/session';
+import { isRejectionReason, isScoredSession } from 'domain/session';
 import {
   countSessionsUntilUnlock,
   SESSIONS_TO_UNLOCK_INDEX,
@@ -30,11 +30,18 @@ function selectFirstScore(state: AccountState): number | null {
   return session ? calculateOverallScore(session.scores) : null;
 }
 
+function selectHasUsableRecording(state: AccountState): boolean {
+  return selectSessionsNewestFirst(state).some(
+    ({ failureReason }) => !isRejectionReason(failureReason),
+  );
+}
+
 export function ComparisonScreen() {
   const { t } = useTranslation('walkthrough');
   const actions = useAccountActions();
   const { runMutation } = useMutation();
   const score = useAccountState(selectFirstScore);
+  const hasUsableRecording = useAccountState(selectHasUsableRecording);
   const remainingCount = useAccountState(state =>
     countSessionsUntilUnlock(state.speakingIndex),
   );
@@ -57,7 +64,10 @@ export function ComparisonScreen() {
         label={t('comparison.complete')}
         style={styles.chip}
       />
-      <ComparisonHeadline score={score} />
+      <ComparisonHeadline
+        score={score}
+        hasUsableRecording={hasUsableRecording}
+      />
       <ComparisonCard score={score} />
       {remainingCount > 0 && (
         <Card>

@@ -5,7 +5,7 @@ import LoaderPinwheel from 'lucide-react-native/icons/loader-pinwheel';
 import Mic from 'lucide-react-native/icons/mic';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Card } from 'components/Card';
 import type { IconComponent } from 'components/Icon';
@@ -15,6 +15,8 @@ import { Text } from 'components/Text';
 import { spacing } from 'constants/theme/layout';
 import type { WalkthroughStep } from 'domain/user';
 
+import type { StepStatus } from './useWalkthrough';
+
 const STEP_ICONS: Record<WalkthroughStep, IconComponent> = {
   spin: LoaderPinwheel,
   record: Mic,
@@ -23,22 +25,29 @@ const STEP_ICONS: Record<WalkthroughStep, IconComponent> = {
   insight: Lightbulb,
 };
 
-interface StepCardProps {
+interface StepCardProps extends Pick<ViewProps, 'onLayout'> {
   step: WalkthroughStep;
-  isDone: boolean;
+  status: StepStatus;
   /** Set for the current step only. */
   onPress?: () => void;
 }
 
-export function StepCard({ step, isDone, onPress }: StepCardProps) {
+export function StepCard({ step, status, onPress, onLayout }: StepCardProps) {
   const { t } = useTranslation('walkthrough');
   const isCurrent = onPress !== undefined;
+  const isDone = status === 'done';
+  const captions = {
+    pending: t(`steps.${step}.body`),
+    done: t('stepDone'),
+    skipped: t('stepSkipped'),
+  };
 
   return (
     <Card
       accessible
       isHighlighted={isCurrent}
       onPress={onPress}
+      onLayout={onLayout}
       style={styles.card}
     >
       {isDone ? (
@@ -54,7 +63,7 @@ export function StepCard({ step, isDone, onPress }: StepCardProps) {
       <View style={styles.texts}>
         <Text variant="heading">{t(`steps.${step}.title`)}</Text>
         <Text variant="caption" tone={isDone ? 'success' : 'secondary'}>
-          {t(isDone ? 'stepDone' : `steps.${step}.body`)}
+          {captions[status]}
         </Text>
       </View>
     </Card>

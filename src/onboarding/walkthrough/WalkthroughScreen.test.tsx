@@ -52,12 +52,40 @@ it.each([
 ])(
   'completes step index %i when its sheet is closed',
   async (stepIndex, label) => {
-    const { user } = await renderWalkthrough(stepIndex);
+    const { user } = await renderWalkthrough(stepIndex, {
+      sessions: [createScoredSession()],
+    });
     await user.press(getButton(label));
     await user.press(getButton('Got it'));
     expect(countDoneSteps()).toBe(stepIndex + 1);
   },
 );
+
+describe('skipping the recording', () => {
+  async function skipRecording() {
+    const { user } = await renderWalkthrough(1, { draws: [createSpunDraw()] });
+    await user.press(getButton("I'll record later"));
+  }
+
+  it('continues with the Daily Word', async () => {
+    await skipRecording();
+    expect(getButton('Learn the Daily Word')).toBeVisible();
+  });
+
+  it('ticks neither the record step nor the feedback step', async () => {
+    await skipRecording();
+    expect(countDoneSteps()).toBe(1);
+  });
+});
+
+it('offers the way back to the tour below the first feedback', async () => {
+  const { user } = await renderWalkthrough(2, {
+    sessions: [createScoredSession()],
+  });
+  await user.press(getButton('Read your feedback'));
+  await user.press(getButton('Back to the tour'));
+  expect(countDoneSteps()).toBe(3);
+});
 
 it('resumes at its step after a relaunch', async () => {
   const { user, relaunchApp } = await renderWalkthrough(3);
@@ -86,6 +114,14 @@ it.each([
 it('shows the comparison as pending without a score', async () => {
   await openComparison([createFailedSession('scoring_failed')]);
   expect(screen.getByText('Your first score is still to come')).toBeVisible();
+});
+
+it.each([
+  ['no recording', []],
+  ['a rejected recording', [createFailedSession('no_speech')]],
+])('asks for an answer in the comparison with %s', async (_, sessions) => {
+  await openComparison(sessions);
+  expect(screen.getByText(/record your answer from Home/)).toBeVisible();
 });
 
 it('opens Home on a relaunch after the tour', async () => {

@@ -1,5 +1,11 @@
+import { type ComponentRef, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 
 import { Button } from 'components/Button';
 import { Chip } from 'components/Chip';
@@ -19,19 +25,42 @@ export function WalkthroughScreen() {
   const {
     completedCount,
     currentStep,
+    getStepStatus,
     openCurrentStep,
+    skipRecording,
     visibleSheet,
     closeSheet,
   } = useWalkthrough();
   const totalCount = WALKTHROUGH_STEPS.length;
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { height } = useWindowDimensions();
+
+  // A card remounts when it becomes pressable, so each new current step has a layout event.
+  function scrollToStep({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({
+      y: Math.max(0, layout.y - height / 2),
+      animated: false,
+    });
+  }
 
   return (
     <Screen
+      scrollRef={scrollRef}
       footer={
-        <Button
-          label={t(currentStep ? `steps.${currentStep}.title` : 'finish')}
-          onPress={openCurrentStep}
-        />
+        <>
+          <Button
+            label={t(currentStep ? `steps.${currentStep}.title` : 'finish')}
+            onPress={openCurrentStep}
+          />
+          {currentStep === 'record' && (
+            <Button
+              variant="text"
+              isCompact
+              label={t('recordLater')}
+              onPress={skipRecording}
+            />
+          )}
+        </>
       }
     >
       <Chip tone="card" label={t('runsOnce')} />
@@ -41,19 +70,20 @@ export function WalkthroughScreen() {
       <Row gap="md" style={styles.progress}>
         <ProgressBar
           fraction={completedCount / totalCount}
-          trackColor="border"
+          trackColor="strongTrack"
           style={styles.progressBar}
         />
         <Text variant="caption" tone="secondary">
           {t('progress', { completedCount, totalCount })}
         </Text>
       </Row>
-      {WALKTHROUGH_STEPS.map((step, index) => (
+      {WALKTHROUGH_STEPS.map(step => (
         <StepCard
           key={step}
           step={step}
-          isDone={index < completedCount}
+          status={getStepStatus(step)}
           onPress={step === currentStep ? openCurrentStep : undefined}
+          onLayout={step === currentStep ? scrollToStep : undefined}
         />
       ))}
       <DailyContentSheets visibleSheet={visibleSheet} onClose={closeSheet} />

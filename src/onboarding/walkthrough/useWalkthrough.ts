@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { WALKTHROUGH_STEPS, type WalkthroughStep } from 'domain/user';
-import { useAccountState } from 'hooks/useAccount';
+import { useAccountActions, useAccountState } from 'hooks/useAccount';
+import { useMutation } from 'hooks/useMutation';
 import { useAppNavigation } from 'navigation/useAppNavigation';
 import type { DailyContentKind } from 'src/home/DailyContentSheets';
 import { useStartRecording } from 'src/record/useStartRecording';
@@ -9,7 +10,11 @@ import { selectSessionsNewestFirst } from 'store/selectors';
 
 import { useWalkthroughStepCompletion } from './useWalkthroughStepCompletion';
 
+export type StepStatus = 'pending' | 'done' | 'skipped';
+
 export function useWalkthrough() {
+  const actions = useAccountActions();
+  const { runMutation } = useMutation();
   const navigation = useAppNavigation();
   const startRecording = useStartRecording();
   const completedCount = useAccountState(state => state.user.walkthroughStep);
@@ -45,6 +50,20 @@ export function useWalkthrough() {
     }
   }
 
+  /** Lets a user without a microphone permission, consent or a quiet room finish the tour. */
+  function skipRecording() {
+    const walkthroughStep = WALKTHROUGH_STEPS.indexOf('word');
+    void runMutation(() => actions.updateProfile({ walkthroughStep }));
+  }
+
+  function getStepStatus(step: WalkthroughStep): StepStatus {
+    if (WALKTHROUGH_STEPS.indexOf(step) >= completedCount) {
+      return 'pending';
+    }
+    const needsSession = step === 'record' || step === 'feedback';
+    return needsSession && sessionId === undefined ? 'skipped' : 'done';
+  }
+
   function closeSheet() {
     setViewedStep(visibleSheet);
     setVisibleSheet(null);
@@ -53,7 +72,9 @@ export function useWalkthrough() {
   return {
     completedCount,
     currentStep,
+    getStepStatus,
     openCurrentStep,
+    skipRecording,
     visibleSheet,
     closeSheet,
   };

@@ -81,6 +81,25 @@ export function selectSessionPhase(
   return status === 'analysing' ? 'analysing' : 'uploading';
 }
 
+export function selectIsTodayCompleted({
+  draws,
+  today,
+}: AccountState): boolean {
+  return draws[today]?.completed ?? false;
+}
+
+/**
+ * Whether the server has scored `session` or can be scoring it, as after a lost
+ * response. A retake would then delete that score and find the date's quota used.
+ */
+export function selectIsRetakeUnavailable(
+  { recordings }: AccountState,
+  { id, status }: Session,
+): boolean {
+  const isUploaded = recordings[id]?.uploadedKinds.length !== 0;
+  return status !== 'failed' && isUploaded;
+}
+
 export function selectBiggestOpportunity({
   goal,
   speakingIndex,
@@ -134,9 +153,10 @@ export function selectPendingUploadCount({
   return Object.entries(recordings).filter(
     ([sessionId, { file, uploadedKinds }]) => {
       const session = sessions[sessionId];
+      const isVideoPending =
+        uploadedKinds.length > 0 && !uploadedKinds.includes(file.kind);
       return (
-        !uploadedKinds.includes(file.kind) ||
-        (session !== undefined && isPendingSession(session))
+        isVideoPending || (session !== undefined && isPendingSession(session))
       );
     },
   ).length;
@@ -146,13 +166,11 @@ export function hasUnsentChanges({ outbox }: AccountState): boolean {
   return Object.values(outbox).some(changes => Object.keys(changes).length > 0);
 }
 
-/** Whether this phone holds a recording, spin or deletion that the server lacks. */
+/** Whether this phone holds a recording or a change that the server lacks. */
 export function selectHasPendingWork(state: AccountState): boolean {
-  const { draft, outbox } = state;
   return (
-    draft !== null ||
+    state.draft !== null ||
     selectPendingUploadCount(state) > 0 ||
-    outbox.drawDates.length > 0 ||
-    outbox.deletedSessionIds.length > 0
+    hasUnsentChanges(state)
   );
 }

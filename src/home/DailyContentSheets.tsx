@@ -10,6 +10,7 @@ import { Panel } from 'components/Panel';
 import { Text } from 'components/Text';
 import { getDailyInsight, getDailyWord } from 'content/dailyEntries';
 import { useAccountState } from 'hooks/useAccount';
+import { selectIsTodayCompleted } from 'store/selectors';
 
 export type DailyContentKind = 'word' | 'insight';
 
@@ -24,6 +25,7 @@ export function DailyContentSheets({
 }: DailyContentSheetsProps) {
   const { t } = useTranslation('home');
   const today = useAccountState(state => state.today);
+  const isRecorded = useAccountState(selectIsTodayCompleted);
   const { word, definition, example } = getDailyWord(today);
   const sheetProps = {
     onClose,
@@ -51,7 +53,7 @@ export function DailyContentSheets({
           <Text variant="bodyLarge">{t('word.example', { example })}</Text>
         </Card>
         <IconText icon={Mic} variant="caption" tone="secondary">
-          {t('word.hint')}
+          {t(isRecorded ? 'conversationHint' : 'word.hint')}
         </IconText>
       </BottomSheet>
       <BottomSheet
@@ -65,7 +67,7 @@ export function DailyContentSheets({
           </Text>
         </Panel>
         <IconText icon={Lightbulb} variant="caption" tone="secondary">
-          {t('insight.hint')}
+          {t(isRecorded ? 'conversationHint' : 'insight.hint')}
         </IconText>
       </BottomSheet>
     </>

@@ -7,6 +7,7 @@ import { Banner } from 'components/Banner';
 import { useAccountState } from 'hooks/useAccount';
 import { formatDuration } from 'i18n/format';
 import { useStartRecording } from 'src/record/useStartRecording';
+import { selectIsTodayCompleted } from 'store/selectors';
 
 /** Shows the most important of: a kept draft, no connection, a lost streak. */
 export function HomeNotice() {
@@ -15,6 +16,7 @@ export function HomeNotice() {
   const draft = useAccountState(state => state.draft);
   const isOnline = useAccountState(state => state.isOnline);
   const streak = useAccountState(state => state.streak);
+  const isRecorded = useAccountState(selectIsTodayCompleted);
 
   if (draft?.durationSec) {
     const { date, challengeId, replacedSessionId } = draft;
@@ -41,7 +43,7 @@ export function HomeNotice() {
         icon={CloudOff}
         tone="card"
         title={t('offline.title')}
-        body={t('offline.body')}
+        body={t(isRecorded ? 'offline.recordedBody' : 'offline.body')}
       />
     );
   }

@@ -124,3 +124,17 @@ it('shows the Daily Insight of the date', async () => {
   await renderHome();
   expect(screen.getByText(getDailyInsight('2027-01-14').text)).toBeVisible();
 });
+
+it("stops suggesting the Daily Word for today's answer once that is recorded", async () => {
+  const { user } = await renderHome({ sessions: [createScoredSession()] });
+  await user.press(screen.getByRole('button', { name: /Daily Word/ }));
+  expect(
+    screen.getByText('Try it out in a real conversation today.'),
+  ).toBeVisible();
+});
+
+it("stops offering the spin in the offline notice once today's answer is recorded", async () => {
+  const { services } = await renderHome({ sessions: [createScoredSession()] });
+  await act(async () => services.connectivity.setOnline(false));
+  expect(screen.getByText(/^Today already counts/)).toBeVisible();
+});

@@ -1,34 +1,18 @@
-import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { StyleSheet } from 'react-native';
 
-import { useColors } from 'hooks/useTheme';
+import { VerticalGradient } from './VerticalGradient';
+
+const STOPS = [
+  { offset: 0, stopOpacity: 0.13 },
+  { offset: 1, stopOpacity: 0 },
+];
 
 export function BackgroundGradient() {
-  const colors = useColors();
-  const gradientId = useId();
   return (
-    <View aria-hidden style={styles.gradient}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.gradient} stopOpacity={0.13} />
-            <Stop offset="1" stopColor={colors.gradient} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
+    <VerticalGradient color="gradient" stops={STOPS} style={styles.gradient} />
   );
 }
 
 const styles = StyleSheet.create({
-  gradient: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    height: 440,
-    pointerEvents: 'none',
-  },
+  gradient: { top: 0, height: 440 },
 });

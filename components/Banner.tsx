@@ -27,11 +27,16 @@ export function Banner({
 }: BannerProps) {
   const colors = useColors();
   const { fill, textTone } = SURFACE_TONES[tone];
+  const borderColor = colors[tone === 'card' ? 'border' : fill];
   useAnnouncement(title);
 
   return (
-    <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
-      <Icon icon={icon} tone={textTone} />
+    <View
+      style={[styles.banner, { backgroundColor: colors[fill], borderColor }]}
+    >
+      <View style={styles.icon}>
+        <Icon icon={icon} tone={textTone} />
+      </View>
       <View style={styles.content}>
         <View accessible role="alert">
           <Text weight="semibold" tone={textTone}>
@@ -54,12 +59,14 @@ export function Banner({
 const styles = StyleSheet.create({
   banner: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
+    borderWidth: 1,
   },
+  // Centres the icon on the first line of the title.
+  icon: { paddingTop: 1 },
   content: { flex: 1 },
   action: { alignSelf: 'flex-start', marginBottom: -spacing.sm },
 });

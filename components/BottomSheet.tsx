@@ -15,6 +15,7 @@ import { useThemedStyles } from 'hooks/useTheme';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SCROLL_EDGE_HEIGHT, ScrollEdgeFade } from './ScrollEdgeFade';
 import { Text } from './Text';
 import { useSheetDrag } from './useSheetDrag';
 
@@ -97,7 +98,12 @@ function SheetContent({
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <ScrollEdgeFade color="card" />
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </GestureHandlerRootView>
   );
@@ -129,11 +135,12 @@ const createStyles = (colors: Palette) =>
     content: {
       gap: spacing.md,
       paddingHorizontal: spacing.xl,
-      paddingVertical: spacing.sm,
+      paddingTop: spacing.sm,
+      paddingBottom: SCROLL_EDGE_HEIGHT,
     },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.xl,
-      paddingTop: spacing.md,
+      paddingTop: spacing.sm,
     },
   });

@@ -19,6 +19,7 @@ import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import { useThemedStyles } from 'hooks/useTheme';
 
 import { BackgroundGradient } from './BackgroundGradient';
+import { SCROLL_EDGE_HEIGHT, ScrollEdgeFade } from './ScrollEdgeFade';
 
 /** The space below the caret that keeps the rest of a field and its error visible. */
 const FIELD_CLEARANCE = 64;
@@ -62,7 +63,7 @@ export function Screen({
   );
   const paddedStyle = [
     styles.content,
-    { paddingBottom: hasPinnedFooter ? spacing.md : bottomInset },
+    { paddingBottom: hasPinnedFooter ? SCROLL_EDGE_HEIGHT : bottomInset },
     contentStyle,
   ];
   const footerStyle = [styles.footer, { paddingBottom: bottomInset }];
@@ -102,10 +103,14 @@ export function Screen({
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={footerStyle}
           >
+            <ScrollEdgeFade color="page" />
             {footer}
           </KeyboardStickyView>
         ) : (
-          <View style={footerStyle}>{footer}</View>
+          <View style={footerStyle}>
+            <ScrollEdgeFade color="page" />
+            {footer}
+          </View>
         ))}
     </View>
   );

@@ -32,6 +32,9 @@ export function Text({
   return (
     <EvaText
       status={tone}
+      // Both strategies avoid a last line of one word.
+      lineBreakStrategyIOS="standard"
+      textBreakStrategy={align === 'center' ? 'balanced' : 'highQuality'}
       maxFontSizeMultiplier={
         LARGE_VARIANTS.includes(variant)
           ? MAX_LARGE_TEXT_FONT_SCALE

@@ -6,6 +6,7 @@ import type { Route } from '@react-navigation/native';
 import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { VerticalGradient } from 'components/VerticalGradient';
 import { radii, spacing } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
 import { FLOATING_SHADOW } from 'constants/theme/shadows';
@@ -13,6 +14,13 @@ import { useThemedStyles } from 'hooks/useTheme';
 
 import type { TabParamList } from './routes';
 import { TabBarItem } from './TabBarItem';
+
+/** Fades scrolling content out above the tab bar, so that none shows around or below it. */
+const BACKDROP_STOPS = [
+  { offset: 0, stopOpacity: 0 },
+  { offset: 0.2, stopOpacity: 0.8 },
+  { offset: 0.45, stopOpacity: 1 },
+];
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useThemedStyles(createStyles);
@@ -37,6 +45,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         { paddingBottom: Math.max(insets.bottom, spacing.md) },
       ]}
     >
+      <VerticalGradient
+        color="page"
+        stops={BACKDROP_STOPS}
+        style={styles.backdrop}
+      />
       <View role="tablist" style={styles.pill}>
         {state.routes.map((route, index) => (
           <TabBarItem
@@ -61,6 +74,7 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: spacing.xl,
       pointerEvents: 'box-none',
     },
+    backdrop: { top: -spacing.lg, bottom: 0 },
     pill: {
       flexDirection: 'row',
       padding: 6,

@@ -23,6 +23,8 @@ export const lightPalette = {
   card: '#FFFFFF',
   inset: '#F0F0F2',
   border: '#E4E4E7',
+  /** A track that is visible on the page, on its gradient and on a card. */
+  strongTrack: 'rgba(24, 24, 27, 0.14)',
   /** The outline of an input, at 3:1 against `page` and `card`. */
   controlBorder: '#8A8A93',
   text: '#18181B',
@@ -49,6 +51,7 @@ export const darkPalette: Palette = {
   card: '#161618',
   inset: '#222226',
   border: '#2E2E33',
+  strongTrack: 'rgba(255, 255, 255, 0.18)',
   controlBorder: '#71717A',
   text: '#FAFAFA',
   secondaryText: '#A1A1AA',

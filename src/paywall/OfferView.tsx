@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from 'components/Button';
-import { Divider } from 'components/Divider';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { spacing } from 'constants/theme/layout';
@@ -47,11 +46,6 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
   );
   const footer = (
     <>
-      {isHeroCompact && (
-        <View style={styles.footerEdge}>
-          <Divider />
-        </View>
-      )}
       {notice && selectedPlan && <NoticeBanner notice={notice} />}
       {status === 'loading' && (
         <Button label={t('plansLoading')} isLoading isDisabled />
@@ -99,5 +93,4 @@ export function OfferView({ feature, actions, onClose }: OfferViewProps) {
 
 const styles = StyleSheet.create({
   plans: { gap: spacing.md },
-  footerEdge: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

@@ -29,7 +29,7 @@ export function AudioTimer({ timer, countdownSec }: AudioTimerProps) {
           <Text
             variant="figure"
             align="center"
-
+            allowFontScaling={false}
             style={styles.time}
           >
             {formatDuration(timer.elapsedSec)}
@@ -46,5 +46,5 @@ export function AudioTimer({ timer, countdownSec }: AudioTimerProps) {
 }
 
 const styles = StyleSheet.create({
-  time: { fontSize: 56, lineHeight: 62, letterSpacing: -2 },
+  time: { fontSize: 56, lineHeight: 62, letterSpacing: 0 },
 });

@@ -1,17 +1,20 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Polyline } from 'react-native-svg';
+import Svg, { Polyline } from 'react-native-svg';
 
+import { MAX_LARGE_TEXT_FONT_SCALE } from 'constants/theme/typography';
 import { useColors } from 'hooks/useTheme';
 
+import { ChartPoint, type Point } from './ChartPoint';
 import { Row } from './Row';
 import { Text } from './Text';
 
-const POINT_RADIUS = 4;
-const INSET = 8;
+/** The top inset holds the value label of the highest point. */
+const INSETS = { top: 24, bottom: 8, horizontal: 12 };
 
-export interface ChartScale {
+export interface ChartLayout {
   width: number;
+  points: Point[];
   getY: (value: number) => number;
 }
 
@@ -21,12 +24,14 @@ interface LineChartProps {
   minValue: number;
   maxValue: number;
   height: number;
+  /** Evenly spaced from left to right. */
   axisLabels: string[];
   /** The text summary for screen readers. */
   label: string;
+  /** With it, only the highlighted points show their value. */
   isHighlighted?: (value: number) => boolean;
   /** Returns the SVG elements behind the line. */
-  renderBackground: (scale: ChartScale) => ReactNode;
+  renderBackground: (layout: ChartLayout) => ReactNode;
 }
 
 export function LineChart({
@@ -41,19 +46,21 @@ export function LineChart({
 }: LineChartProps) {
   const colors = useColors();
   const [width, setWidth] = useState(0);
-
-  function getX(index: number): number {
-    return values.length === 1
-      ? width / 2
-      : INSET + (index / (values.length - 1)) * (width - 2 * INSET);
-  }
+  const plotHeight = height - INSETS.top - INSETS.bottom;
+  const pointSpacing =
+    (width - 2 * INSETS.horizontal) / Math.max(1, values.length - 1);
 
   function getY(value: number): number {
     return (
-      INSET +
-      ((maxValue - value) / (maxValue - minValue)) * (height - 2 * INSET)
+      INSETS.top + ((maxValue - value) / (maxValue - minValue)) * plotHeight
     );
   }
+
+  const points = values.map((value, index) => ({
+    x: INSETS.horizontal + index * pointSpacing,
+    y: getY(value),
+    value,
+  }));
 
   return (
     <View
@@ -65,35 +72,33 @@ export function LineChart({
       <Svg width="100%" height={height}>
         {width > 0 && (
           <>
-            {renderBackground({ width, getY })}
+            {renderBackground({ width, points, getY })}
             <Polyline
-              points={values
-                .map((value, index) => `${getX(index)},${getY(value)}`)
-                .join(' ')}
+              points={points.flatMap(({ x, y }) => [x, y])}
               fill="none"
               stroke={colors.primary}
               strokeWidth={2.5}
               strokeLinejoin="round"
             />
-            {values.map((value, index) => (
-              <Circle
+            {points.map((point, index) => (
+              <ChartPoint
                 key={index}
-                cx={getX(index)}
-                cy={getY(value)}
-                r={POINT_RADIUS}
-                fill={colors.card}
-                stroke={
-                  isHighlighted?.(value) ? colors.warning : colors.primary
-                }
-                strokeWidth={2}
+                isHighlighted={isHighlighted?.(point.value) ?? false}
+                hasLabel={isHighlighted?.(point.value) ?? true}
+                {...point}
               />
             ))}
           </>
         )}
       </Svg>
-      <Row justify={axisLabels.length === 1 ? 'center' : 'space-between'}>
+      <Row justify="space-between" gap="xs">
         {axisLabels.map(axisLabel => (
-          <Text key={axisLabel} variant="micro" tone="secondary">
+          <Text
+            key={axisLabel}
+            variant="micro"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_LARGE_TEXT_FONT_SCALE}
+          >
             {axisLabel}
           </Text>
         ))}

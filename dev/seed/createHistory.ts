@@ -22,8 +22,8 @@ const PLATEAU_SCORES: Scores = {
   presence: 73,
   charisma: 79,
 };
-/** The number of sessions after which half of the improvement is reached. */
-const HALF_PROGRESS_SESSION_COUNT = 35;
+/** The number of sessions over which the scores rise to the plateau. */
+const PLATEAU_SESSION_COUNT = 70;
 const SCORE_NOISE = 7;
 
 export interface HistoryOptions {
@@ -38,8 +38,8 @@ function createPracticeSession(
   date: CalendarDate,
   sessionIndex: number,
 ): ScoredSession {
-  const random = createRandom(`session ${sessionIndex}`);
-  const progress = sessionIndex / (sessionIndex + HALF_PROGRESS_SESSION_COUNT);
+  const random = createRandom(`attempt ${sessionIndex}`);
+  const progress = Math.min(1, sessionIndex / PLATEAU_SESSION_COUNT);
   const interpolate = (start: number, end: number) =>
     start + (end - start) * progress;
 

@@ -1,6 +1,7 @@
 import { getProStatus } from 'domain/entitlement';
 import { calculateSpeakingIndex } from 'domain/speakingIndex';
 import { calculateStreak } from 'domain/streak';
+import { calculateWeeklyChange } from 'domain/weeklyTrend';
 
 import { createTestAccount } from './testAccounts';
 
@@ -47,3 +48,16 @@ it('raises the index by at least 10 points over eight weeks', () => {
     snapshots.at(-1).overall - snapshots[0].overall,
   ).toBeGreaterThanOrEqual(10);
 });
+
+// On a Monday the week has no session yet, so its change is 0.
+it.each([12, 13, 14, 15, 16, 17])(
+  'ends eight weeks on a rising week on 2027-01-%i',
+  day => {
+    const today = `2027-01-${day}`;
+    const { snapshots } = calculateSpeakingIndex(
+      createTestAccount('free', today).sessions,
+    );
+
+    expect(calculateWeeklyChange(snapshots, today).overall).toBeGreaterThan(0);
+  },
+);

@@ -81,6 +81,21 @@ it('explains the missing changes in the first week', async () => {
   expect(screen.getByText(/This is your first week/)).toBeVisible();
 });
 
+it('charts the score of each day in the first week', async () => {
+  await openIndex({
+    user: PRO_USER,
+    sessions: [
+      ...TWO_WEEKS.slice(1),
+      createScoredSession({ scores: { pace: 80 } }),
+    ],
+  });
+  expect(
+    screen.getByRole('img', {
+      name: 'Overall by day, oldest first: 76, 76, 72',
+    }),
+  ).toBeVisible();
+});
+
 it('says that the baseline is a fixed reference', async () => {
   await openIndex({ sessions: TWO_WEEKS });
   expect(screen.getByText(/fixed reference/)).toBeVisible();

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from 'components/Screen';
 import { Text } from 'components/Text';
+import { spacing } from 'constants/theme/layout';
 import { BASELINE_MEAN } from 'domain/percentile';
 import { getUnlockedSnapshot } from 'domain/speakingIndex';
 import { useAccountState } from 'hooks/useAccount';
@@ -27,7 +29,7 @@ export function IndexScreen() {
           <OverviewCard snapshot={snapshot} />
           <TrendsCard />
           <SkillList />
-          <Text variant="caption" tone="secondary" align="center">
+          <Text variant="caption" tone="secondary" style={styles.note}>
             {t('baselineNote', { score: BASELINE_MEAN })}
           </Text>
         </>
@@ -37,3 +39,7 @@ export function IndexScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { marginHorizontal: spacing.lg },
+});

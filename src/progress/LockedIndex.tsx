@@ -1,8 +1,10 @@
+import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from 'components/Button';
 import { Card } from 'components/Card';
+import { IconTile } from 'components/IconTile';
 import { SegmentedProgress } from 'components/SegmentedProgress';
 import { Text } from 'components/Text';
 import { spacing } from 'constants/theme/layout';
@@ -15,8 +17,12 @@ import { useAppNavigation } from 'navigation/useAppNavigation';
 
 import { RadarChart } from './RadarChart';
 
+/** On a shorter screen the chart would push the button behind the tab bar. */
+const MIN_CHART_SCREEN_HEIGHT = 660;
+
 export function LockedIndex() {
   const { t } = useTranslation('progress');
+  const { height, fontScale } = useWindowDimensions();
   const navigation = useAppNavigation();
   const count = useAccountState(state =>
     countSessionsUntilUnlock(state.speakingIndex),
@@ -25,9 +31,13 @@ export function LockedIndex() {
 
   return (
     <>
-      <Card>
-        <RadarChart scores={null} />
-        <Text variant="title" align="center">
+      <Card style={styles.card}>
+        {height / fontScale < MIN_CHART_SCREEN_HEIGHT ? (
+          <IconTile icon={Lock} tone="primary" size={72} isRound />
+        ) : (
+          <RadarChart scores={null} />
+        )}
+        <Text role="heading" variant="title" align="center">
           {t('locked.title', { count })}
         </Text>
         <Text tone="secondary" align="center">
@@ -54,5 +64,6 @@ export function LockedIndex() {
 }
 
 const styles = StyleSheet.create({
-  progress: { alignSelf: 'center', width: 160, marginVertical: spacing.sm },
+  card: { alignItems: 'center' },
+  progress: { width: 160, marginVertical: spacing.sm },
 });

@@ -1,13 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
-import { MIN_TOUCH_SIZE, radii, spacing } from 'constants/theme/layout';
+import { MIN_TOUCH_SIZE, radii } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
 import type { TextTone } from 'constants/theme/tones';
+import { MAX_FONT_SCALE } from 'constants/theme/typography';
 import { useThemedStyles } from 'hooks/useTheme';
 import { formatSignedChange } from 'i18n/format';
+
+/** Fits the longest skill name at a font scale of 1. */
+const MIN_WIDTH = 81;
 
 interface TrendOptionProps {
   name: string;
@@ -32,6 +36,8 @@ export function TrendOption({
 }: TrendOptionProps) {
   const { t } = useTranslation('progress');
   const styles = useThemedStyles(createStyles);
+  const minWidth =
+    MIN_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   return (
     <Touchable
@@ -43,7 +49,7 @@ export function TrendOption({
       }
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selected]}
+      style={[styles.option, isSelected && styles.selected, { minWidth }]}
     >
       <Text
         variant="caption"
@@ -65,12 +71,18 @@ const createStyles = (colors: Palette) =>
   StyleSheet.create({
     option: {
       flexGrow: 1,
-      minWidth: '31%',
+      flexBasis: '31%',
       minHeight: MIN_TOUCH_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingVertical: spacing.xs,
+      padding: 2,
       borderRadius: radii.tile,
+      borderWidth: 1.5,
+      borderColor: colors.inset,
+      backgroundColor: colors.inset,
     },
-    selected: { backgroundColor: colors.primaryTint },
+    selected: {
+      borderColor: colors.primary,
+      backgroundColor: colors.primaryTint,
+    },
   });

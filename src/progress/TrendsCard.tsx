@@ -10,6 +10,7 @@ import { Text } from 'components/Text';
 import { useIsPro } from 'hooks/useIsPro';
 import { useAppNavigation } from 'navigation/useAppNavigation';
 
+import { AverageLegend } from './AverageLegend';
 import { TrendChart } from './TrendChart';
 import {
   getMetricValue,
@@ -46,8 +47,15 @@ export function TrendsCard() {
 
   return (
     <Card>
-      <SectionLabel>{t('trends.title')}</SectionLabel>
-      <Row role="radiogroup" gap="xs" canWrap>
+      <Row justify="space-between" canWrap>
+        <SectionLabel>{t('trends.title')}</SectionLabel>
+        <AverageLegend />
+      </Row>
+      <TrendChart
+        metric={selectedMetric}
+        name={getMetricName(selectedMetric)}
+      />
+      <Row role="radiogroup" aria-label={t('trends.title')} gap="xs" canWrap>
         {TREND_METRICS.map(metric => (
           <TrendOption
             key={metric}
@@ -58,10 +66,6 @@ export function TrendsCard() {
           />
         ))}
       </Row>
-      <TrendChart
-        metric={selectedMetric}
-        name={getMetricName(selectedMetric)}
-      />
       {!weeklyChange && (
         <Text variant="caption" tone="secondary" align="center">
           {t('trends.firstWeek')}

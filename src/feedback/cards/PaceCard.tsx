@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from 'components/Card';
 import { Chip } from 'components/Chip';
@@ -9,15 +10,17 @@ import { FigureHeader } from './FigureHeader';
 import { PaceChart } from './PaceChart';
 
 export function PaceCard({
-  feedback: { wpm, paceSamples, durationSec },
+  feedback: { wpm, paceSamples },
+  durationSec,
 }: {
   feedback: Feedback;
+  durationSec: number;
 }) {
   const { t } = useTranslation('feedback');
   const band = getPaceBand(wpm);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <FigureHeader
         title={t('pace.title')}
         value={wpm}
@@ -38,3 +41,7 @@ export function PaceCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+});

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Rect } from 'react-native-svg';
 
-import { type ChartScale, LineChart } from 'components/LineChart';
+import { type ChartLayout, LineChart } from 'components/LineChart';
 import { getPaceBand, GOOD_PACE_WPM } from 'domain/pace';
 import { useColors } from 'hooks/useTheme';
 import { formatDuration } from 'i18n/format';
@@ -18,7 +18,7 @@ export function PaceChart({
   const min = Math.min(...values);
   const max = Math.max(...values);
 
-  function renderGoodRange({ width, getY }: ChartScale) {
+  function renderGoodRange({ width, getY }: ChartLayout) {
     const top = getY(GOOD_PACE_WPM.max);
     return (
       <Rect
@@ -36,7 +36,7 @@ export function PaceChart({
       values={values}
       minValue={Math.min(min, GOOD_PACE_WPM.min)}
       maxValue={Math.max(max, GOOD_PACE_WPM.max)}
-      height={96}
+      height={108}
       axisLabels={[
         formatDuration(0),
         t('pace.goodRange', GOOD_PACE_WPM),

@@ -1,10 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { radii } from 'constants/theme/layout';
-import { darkPalette } from 'constants/theme/palette';
 import type { MediaKind } from 'domain/media';
 import { useServices } from 'hooks/useServices';
 
@@ -34,32 +31,19 @@ export function MediaView({ uri, kind, playback, onError }: MediaViewProps) {
   );
 
   // The player shares the audio session with the recorder, so it is unmounted without focus.
-  const playerView = isFocused && (
-    <player.PlayerView
-      ref={playback.playerRef}
-      uri={uri}
-      kind={kind}
-      isPlaying={isPlaying}
-      onLoad={playback.handleLoad}
-      onProgress={playback.handleProgress}
-      onEnd={playback.handleEnd}
-      onInterruption={playback.pausePlayback}
-      onError={onError}
-    />
-  );
-
-  return kind === 'video' ? (
-    <View style={styles.video}>{playerView}</View>
-  ) : (
-    playerView
+  return (
+    isFocused && (
+      <player.PlayerView
+        ref={playback.playerRef}
+        uri={uri}
+        kind={kind}
+        isPlaying={isPlaying}
+        onLoad={playback.handleLoad}
+        onProgress={playback.handleProgress}
+        onEnd={playback.handleEnd}
+        onInterruption={playback.pausePlayback}
+        onError={onError}
+      />
+    )
   );
 }
-
-const styles = StyleSheet.create({
-  video: {
-    flex: 1,
-    borderRadius: radii.card,
-    overflow: 'hidden',
-    backgroundColor: darkPalette.card,
-  },
-});

@@ -19,14 +19,18 @@ const TONES: Record<MomentKind, SurfaceTone> = {
   strongestLines: 'success',
 };
 
+interface MomentChipsProps {
+  moments: Moments;
+  playback: Playback;
+  isVertical: boolean;
+}
+
 /** The legend of the waveform and the transcript. Each press plays the next moment of that kind. */
 export function MomentChips({
   moments,
   playback,
-}: {
-  moments: Moments;
-  playback: Playback;
-}) {
+  isVertical,
+}: MomentChipsProps) {
   const { t } = useTranslation('replay');
   const kinds = MOMENT_KINDS.filter(kind => moments[kind].length > 0);
 
@@ -40,6 +44,18 @@ export function MomentChips({
     }
   }
 
+  const chips = kinds.map(kind => (
+    <Chip
+      key={kind}
+      tone={TONES[kind]}
+      label={t(`moments.${kind}`, { count: moments[kind].length })}
+      onPress={() => playNextMoment(kind)}
+    />
+  ));
+
+  if (isVertical) {
+    return chips;
+  }
   return (
     kinds.length > 0 && (
       <ScrollView
@@ -48,14 +64,7 @@ export function MomentChips({
         style={styles.scrollView}
         contentContainerStyle={styles.chips}
       >
-        {kinds.map(kind => (
-          <Chip
-            key={kind}
-            tone={TONES[kind]}
-            label={t(`moments.${kind}`, { count: moments[kind].length })}
-            onPress={() => playNextMoment(kind)}
-          />
-        ))}
+        {chips}
       </ScrollView>
     )
   );

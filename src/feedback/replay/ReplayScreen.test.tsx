@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { lightPalette } from 'constants/theme/palette';
 import { createFeedback } from 'dev/seed/createFeedback';
 import { createSubscription } from 'dev/seed/createSeedAccount';
-import { createScoredSession } from 'dev/seed/sessions';
+import { createFailedSession, createScoredSession } from 'dev/seed/sessions';
 import { openFeedback } from 'dev/testing/openFeedback';
 
 const transcript = 'I sent um everything. Then uh nobody replied.';
@@ -11,13 +11,11 @@ const session = createScoredSession();
 /** Word `index` starts at `10 * index` seconds. */
 const feedback = createFeedback(session, {
   transcript,
-  wordTimings: transcript
-    .split(' ')
-    .map((text, index) => ({
-      text,
-      startSec: 10 * index,
-      endSec: 10 * index + 1,
-    })),
+  wordTimings: transcript.split(' ').map((text, index) => ({
+    text,
+    startSec: 10 * index,
+    endSec: 10 * index + 1,
+  })),
   fillers: [{ word: 'uh', count: 1 }],
   fillerOccurrences: [
     { word: 'um', startIndex: 2, endIndex: 3 },
@@ -85,6 +83,24 @@ it('marks a pause in the transcript', async () => {
   expect(await screen.findByText('2.4 s')).toBeVisible();
 });
 
+it('keeps the player loaded when the video is expanded', async () => {
+  const { services, user } = await openFeedback({
+    sessions: [createScoredSession({ mediaKind: 'video' })],
+  });
+  await user.press(await findButton(/^Replay with transcript/));
+  await user.press(await findButton('Enlarge video'));
+  await findButton('Show transcript');
+  expect(services.player.seekPositions).toEqual([0]);
+});
+
+it('shows the prompt with an audio recording that has no transcript', async () => {
+  const { user } = await openFeedback({
+    sessions: [createFailedSession('scoring_failed')],
+  });
+  await user.press(await findButton('Play my recording'));
+  expect(await screen.findByText(/^Tell me about a mistake/)).toBeVisible();
+});
+
 it('restarts from the beginning after the end', async () => {
   const { services, user } = await openReplay();
   await user.press(await screen.findByText('replied.'));
@@ -107,6 +123,13 @@ it('loads a remote recording on reconnect', async () => {
   await screen.findByText('Replay needs a connection');
   await act(async () => services.connectivity.setOnline(true));
   expect(await findButton('Play')).toBeVisible();
+});
+
+it('keeps playing a remote recording when the connection drops', async () => {
+  const { services, user } = await openReplay();
+  await user.press(await findButton('Play'));
+  await act(async () => services.connectivity.setOnline(false));
+  expect(screen.getByRole('button', { name: 'Pause' })).toBeVisible();
 });
 
 it('says when the recording is not found', async () => {

@@ -11,27 +11,46 @@ import { useReplay } from './useReplay';
 export function ReplayScreen({ navigation, route }: ScreenProps<'Replay'>) {
   const { t } = useTranslation('replay');
   const { sessionId, startSec } = route.params;
-  const { source, feedback, durationSec, handlePlayerError, retryReplay } =
-    useReplay(sessionId);
+  const {
+    source,
+    feedback,
+    isFeedbackLoading,
+    session,
+    handlePlayerError,
+    retryReplay,
+  } = useReplay(sessionId);
   const header = (
     <ScreenHeader title={t('header')} onBack={navigation.goBack} />
   );
 
-  return source.status === 'found' ? (
+  if (source.status !== 'found') {
+    return (
+      <ReplayNotice
+        header={header}
+        status={source.status}
+        onRetry={retryReplay}
+      />
+    );
+  }
+  // The layout depends on whether there is a transcript, so the player waits for the feedback.
+  if (!session || isFeedbackLoading) {
+    return (
+      <ReplayNotice
+        header={header}
+        status={session ? 'loading' : 'not_found'}
+        onRetry={retryReplay}
+      />
+    );
+  }
+  return (
     <Screen layout="fixed" header={header}>
       <ReplayContent
+        session={session}
         source={source}
-        durationSec={durationSec}
         startSec={startSec}
         feedback={feedback}
         onError={handlePlayerError}
       />
     </Screen>
-  ) : (
-    <ReplayNotice
-      header={header}
-      status={source.status}
-      onRetry={retryReplay}
-    />
   );
 }

@@ -49,10 +49,12 @@ export const TranscriptRow = memo(function TranscriptRowContent({
             <Chip
               icon={Pause}
               label={t('pauseLength', { seconds: word.pauseSec.toFixed(1) })}
+              style={styles.pause}
             />
           )}
           <Text
             maxFontSizeMultiplier={MAX_FONT_SCALE}
+            suppressHighlighting
             onPress={() => playWord(word)}
             style={[
               styles.word,
@@ -77,6 +79,7 @@ const createStyles = (colors: Palette) =>
       alignItems: 'center',
       rowGap: 4,
     },
+    pause: { marginHorizontal: 2.5 },
     word: {
       ...typography.bodyLarge,
       paddingHorizontal: 2.5,

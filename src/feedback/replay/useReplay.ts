@@ -7,7 +7,7 @@ import { useFeedback } from 'hooks/useFeedback';
 export function useReplay(sessionId: string) {
   const actions = useAccountActions();
   const session = useAccountState(state => state.sessions[sessionId]);
-  const { feedback } = useFeedback(
+  const { status: feedbackStatus, feedback } = useFeedback(
     session?.status === 'scored' ? sessionId : undefined,
   );
   const { result, reloadResource } = useAccountResource(
@@ -22,7 +22,8 @@ export function useReplay(sessionId: string) {
   return {
     source: result === failedResult ? ({ status: 'error' } as const) : result,
     feedback,
-    durationSec: session?.durationSec ?? 0,
+    isFeedbackLoading: feedbackStatus === 'loading',
+    session,
     handlePlayerError: () => setFailedResult(result),
     retryReplay: reloadResource,
   };

@@ -1,5 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { CheckCircle } from 'components/CheckCircle';
 import { Icon } from 'components/Icon';
@@ -8,6 +9,7 @@ import { ListRow } from 'components/ListRow';
 import { ProgressRing } from 'components/ProgressRing';
 import { Spinner } from 'components/Spinner';
 import { StateView } from 'components/StateView';
+import { MIN_TOUCH_SIZE } from 'constants/theme/layout';
 import type { Session } from 'domain/session';
 import { useAccountState } from 'hooks/useAccount';
 
@@ -28,10 +30,19 @@ export function AnalysisProgress({
   const uploadedFraction = useAccountState(state =>
     isUploading ? (state.uploadProgress[session.id] ?? 0) : 1,
   );
+  const spinner = (
+    <View style={styles.spinner}>
+      <Spinner />
+    </View>
+  );
 
   return (
     <FeedbackLayout
-      footer={isUploading && <RetakeButton session={session} variant="text" />}
+      footer={
+        <View style={styles.footer}>
+          {isUploading && <RetakeButton session={session} variant="text" />}
+        </View>
+      }
     >
       <StateView
         title={t(`progress.${phase}`)}
@@ -40,7 +51,7 @@ export function AnalysisProgress({
           <ProgressRing
             fraction={(1 + uploadedFraction) / STEP_COUNT}
             size={124}
-            trackColor="border"
+            trackColor="strongTrack"
           >
             <Icon icon={AudioLines} size={44} tone="primary" />
           </ProgressRing>
@@ -53,7 +64,7 @@ export function AnalysisProgress({
           />
           {isUploading ? (
             <ListRow
-              leading={<Spinner />}
+              leading={spinner}
               title={t('progress.uploadingStep')}
               value={t('progress.percentage', {
                 percentage: Math.round(uploadedFraction * 100),
@@ -66,9 +77,7 @@ export function AnalysisProgress({
             />
           )}
           <ListRow
-            leading={
-              isUploading ? <CheckCircle isChecked={false} /> : <Spinner />
-            }
+            leading={isUploading ? <CheckCircle isChecked={false} /> : spinner}
             title={t('progress.scoring')}
           />
         </ListGroup>
@@ -76,3 +85,9 @@ export function AnalysisProgress({
     </FeedbackLayout>
   );
 }
+
+// These sizes keep the layout still when the upload ends.
+const styles = StyleSheet.create({
+  spinner: { width: 24 },
+  footer: { minHeight: MIN_TOUCH_SIZE },
+});

@@ -12,7 +12,6 @@ import { Button } from 'components/Button';
 import type { IconComponent } from 'components/Icon';
 import { StateView } from 'components/StateView';
 import type { Session } from 'domain/session';
-import { useAnnouncement } from 'hooks/useAnnouncement';
 import { ConsentSheet } from 'src/record/ConsentSheet';
 import type { SessionPhase } from 'store/selectors';
 
@@ -47,8 +46,6 @@ export function SessionNotice({
   const { kind, primaryAction, isConsentVisible, hideConsent } =
     useSessionNotice(session, phase);
   const { openReplay } = useOpenReplay(session);
-  const title = t(`notices.${kind}.title`);
-  useAnnouncement(title);
 
   return (
     <FeedbackLayout
@@ -75,7 +72,7 @@ export function SessionNotice({
         tone={
           phase === 'failed' || phase === 'rejected' ? 'warning' : 'primary'
         }
-        title={title}
+        title={t(`notices.${kind}.title`)}
         body={t(`notices.${kind}.body`)}
       />
       <ConsentSheet

@@ -24,7 +24,7 @@ export function ConfidenceCard({ feedback }: { feedback: Feedback }) {
     <Card>
       <SectionLabel>{t('confidence.title')}</SectionLabel>
       <Text>{confidenceNote}</Text>
-      <Row canWrap>
+      <Row gap="xs" canWrap>
         {pitchSdSemitones !== null && (
           <VoiceFigure
             value={t(

@@ -5,9 +5,7 @@ import { Card } from 'components/Card';
 import { ChangeChip } from 'components/ChangeChip';
 import { Row } from 'components/Row';
 import { ScoreRing } from 'components/ScoreRing';
-import { Text } from 'components/Text';
 import { spacing } from 'constants/theme/layout';
-import { findChallenge } from 'content/catalogue';
 import { SKILLS } from 'domain/goal';
 import { calculateOverallScore } from 'domain/scores';
 import {
@@ -17,18 +15,15 @@ import {
 } from 'domain/session';
 import { findLowestSkill } from 'domain/speakingIndex';
 import { useAccountState } from 'hooks/useAccount';
-import {
-  formatChallengeTitle,
-  formatDuration,
-  formatRelativeDay,
-} from 'i18n/format';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import { selectSessionsNewestFirst } from 'store/selectors';
 
+import { SessionHeading } from '../SessionHeading';
 import { SkillScoreRow } from './SkillScoreRow';
 
 export function ScoreCard({ session }: { session: ScoredSession }) {
-  const { t } = useTranslation(['feedback', 'common']);
-  const today = useAccountState(state => state.today);
+  const { t } = useTranslation('feedback');
+  const isNarrowLayout = useIsNarrowLayout();
   const lowestSkill = useAccountState(
     ({ goal }) => goal && findLowestSkill(session.scores, goal.focusSkill),
   );
@@ -38,25 +33,14 @@ export function ScoreCard({ session }: { session: ScoredSession }) {
         other => isScoredSession(other) && compareSessions(other, session) < 0,
       )?.scores,
   );
-  const challenge = findChallenge(session.challengeId);
   const overallScore = calculateOverallScore(session.scores);
-  const captionParts = [
-    challenge && t(`common:scenariosShort.${challenge.scenario}`),
-    formatDuration(session.durationSec),
-    formatRelativeDay(session.date, today),
-  ];
 
   return (
     <Card style={styles.card}>
-      <Row gap="lg">
+      <Row gap="lg" canWrap={isNarrowLayout}>
         <ScoreRing score={overallScore} />
-        <View style={styles.texts}>
-          <Text role="heading" variant="heading">
-            {formatChallengeTitle(session.challengeId)}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {captionParts.filter(Boolean).join(' · ')}
-          </Text>
+        <View style={isNarrowLayout ? styles.stackedTexts : styles.texts}>
+          <SessionHeading session={session} />
           {previousScores && (
             <ChangeChip
               change={overallScore - calculateOverallScore(previousScores)}
@@ -79,5 +63,6 @@ export function ScoreCard({ session }: { session: ScoredSession }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
-  texts: { flex: 1, gap: spacing.xs },
+  texts: { flex: 1 },
+  stackedTexts: { width: '100%' },
 });

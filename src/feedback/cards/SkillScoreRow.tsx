@@ -1,10 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { ProgressBar } from 'components/ProgressBar';
 import { Row } from 'components/Row';
 import { Text } from 'components/Text';
+import { MAX_LARGE_TEXT_FONT_SCALE } from 'constants/theme/typography';
 import type { Skill } from 'domain/goal';
+
+// At a font scale of 1. Equal widths align the bars of all rows.
+const NAME_WIDTH = 84;
+const SCORE_WIDTH = 30;
 
 interface SkillScoreRowProps {
   skill: Skill;
@@ -18,14 +23,26 @@ export function SkillScoreRow({
   isHighlighted,
 }: SkillScoreRowProps) {
   const { t } = useTranslation(['feedback', 'common']);
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_LARGE_TEXT_FONT_SCALE,
+  );
   const skillName = t(`common:skills.${skill}`);
 
   return (
     <Row
       accessible
-      aria-label={t('summary.skillScore', { skill: skillName, score })}
+      aria-label={t(
+        isHighlighted ? 'summary.lowestSkillScore' : 'summary.skillScore',
+        { skill: skillName, score },
+      )}
     >
-      <Text variant="caption" style={styles.name}>
+      <Text
+        variant="caption"
+        weight={isHighlighted ? 'bold' : 'regular'}
+        maxFontSizeMultiplier={MAX_LARGE_TEXT_FONT_SCALE}
+        style={{ minWidth: NAME_WIDTH * fontScale }}
+      >
         {skillName}
       </Text>
       <ProgressBar
@@ -33,7 +50,12 @@ export function SkillScoreRow({
         color={isHighlighted ? 'chartHighlight' : 'primary'}
         style={styles.bar}
       />
-      <Text weight="semibold" align="right" style={styles.score}>
+      <Text
+        weight="semibold"
+        align="right"
+        maxFontSizeMultiplier={MAX_LARGE_TEXT_FONT_SCALE}
+        style={{ minWidth: SCORE_WIDTH * fontScale }}
+      >
         {score}
       </Text>
     </Row>
@@ -41,7 +63,5 @@ export function SkillScoreRow({
 }
 
 const styles = StyleSheet.create({
-  name: { minWidth: 84 },
   bar: { flex: 1 },
-  score: { minWidth: 30 },
 });

@@ -1,6 +1,6 @@
 import Play from 'lucide-react-native/icons/play';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from 'components/Card';
 import { Chip } from 'components/Chip';
@@ -9,9 +9,11 @@ import { SectionLabel } from 'components/SectionLabel';
 import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { spacing } from 'constants/theme/layout';
+import type { Palette } from 'constants/theme/palette';
 import type { Feedback } from 'domain/feedback';
 import { getTimeRange } from 'domain/moments';
 import { useIsPro } from 'hooks/useIsPro';
+import { useThemedStyles } from 'hooks/useTheme';
 import { formatDuration } from 'i18n/format';
 import { useAppNavigation } from 'navigation/useAppNavigation';
 
@@ -23,6 +25,7 @@ export function StrongestLinesCard({
   onPlay: (startSec: number) => void;
 }) {
   const { t } = useTranslation('feedback');
+  const styles = useThemedStyles(createStyles);
   const navigation = useAppNavigation();
   const isPro = useIsPro();
   const {
@@ -48,9 +51,7 @@ export function StrongestLinesCard({
     const wordRange = strongestLineRanges?.[index];
     const timeRange = wordRange && getTimeRange(feedback, wordRange);
     const quotation = (
-      <Text key={index} variant="heading">
-        {t('strongestLines.quotation', { line })}
-      </Text>
+      <Text variant="heading">{t('strongestLines.quotation', { line })}</Text>
     );
     return timeRange ? (
       <Touchable
@@ -67,7 +68,9 @@ export function StrongestLinesCard({
         />
       </Touchable>
     ) : (
-      quotation
+      <View key={index} style={styles.line}>
+        {quotation}
+      </View>
     );
   }
 
@@ -81,7 +84,13 @@ export function StrongestLinesCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.md },
-  line: { gap: spacing.sm },
-});
+const createStyles = (colors: Palette) =>
+  StyleSheet.create({
+    card: { gap: spacing.md },
+    line: {
+      gap: spacing.sm,
+      paddingLeft: spacing.md,
+      borderLeftWidth: 3,
+      borderLeftColor: colors.success,
+    },
+  });

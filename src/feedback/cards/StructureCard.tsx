@@ -14,10 +14,12 @@ import {
   STRUCTURE_PARTS,
   type StructurePart,
 } from 'domain/feedback';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import { useColors } from 'hooks/useTheme';
 
 export function StructureCard({ structure }: { structure: Structure }) {
   const { t } = useTranslation('feedback');
+  const isNarrowLayout = useIsNarrowLayout();
   const { notes } = structure;
 
   return (
@@ -34,7 +36,7 @@ export function StructureCard({ structure }: { structure: Structure }) {
       </Row>
       {notes &&
         STRUCTURE_PARTS.map((part, index) => (
-          <View key={part} accessible style={styles.note}>
+          <View key={part} accessible style={!isNarrowLayout && styles.note}>
             <Text variant="caption" weight="semibold" style={styles.notePart}>
               {t(`structure.present.${part}`)}
             </Text>
@@ -75,11 +77,12 @@ function StructureSegment({
 const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
+    minWidth: '32%',
     paddingHorizontal: spacing.xs,
     paddingVertical: 9,
     borderRadius: 10,
   },
   note: { flexDirection: 'row', gap: spacing.md },
   notePart: { minWidth: 58 },
-  noteText: { flex: 1 },
+  noteText: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from 'components/Button';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
+import { StaggeredEntrance } from 'components/StaggeredEntrance';
 import { StateView } from 'components/StateView';
 import { findChallenge } from 'content/catalogue';
 import type { DailyDraw } from 'domain/draw';
@@ -65,9 +66,11 @@ export function ChallengeView({
         )
       }
     >
-      <ChallengePanel challenge={challenge} />
-      <AnswerOutline hints={challenge.hints} />
-      <AnswerReminders date={date} />
+      <StaggeredEntrance>
+        <ChallengePanel challenge={challenge} />
+        <AnswerOutline hints={challenge.hints} />
+        <AnswerReminders date={date} />
+      </StaggeredEntrance>
     </Screen>
   );
 }

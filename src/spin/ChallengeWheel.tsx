@@ -4,7 +4,6 @@ import Animated, {
   type SharedValue,
   useAnimatedStyle,
 } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
 
 import { Logo } from 'components/Logo';
 import { WheelFace } from 'components/wheel/WheelFace';
@@ -13,17 +12,19 @@ import { type Palette, WHEEL_COLORS } from 'constants/theme/palette';
 import type { Challenge } from 'domain/challenge';
 import { useColors, useThemedStyles } from 'hooks/useTheme';
 
+import { ResultHighlight } from './ResultHighlight';
 import { SegmentLabel } from './SegmentLabel';
+import { WheelPointer } from './WheelPointer';
 
 const MAX_SIZE = 350;
 const RIM_WIDTH = 10;
 const HUB_SIZE_RATIO = 0.21;
-const POINTER_SIZE = 40;
 
 interface ChallengeWheelProps {
   segments: Challenge[];
   /** In degrees, clockwise. */
   rotation: SharedValue<number>;
+  hasStopped: boolean;
   isDisabled: boolean;
   onPress: () => void;
 }
@@ -31,6 +32,7 @@ interface ChallengeWheelProps {
 export function ChallengeWheel({
   segments,
   rotation,
+  hasStopped,
   isDisabled,
   onPress,
 }: ChallengeWheelProps) {
@@ -38,6 +40,7 @@ export function ChallengeWheel({
   const colors = useColors();
   const styles = useThemedStyles(createStyles);
   const size = Math.min(MAX_SIZE, useWindowDimensions().width - 2 * spacing.lg);
+  const faceSize = size - 2 * RIM_WIDTH;
   const hubSize = size * HUB_SIZE_RATIO;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${rotation.get()}deg` }],
@@ -70,7 +73,7 @@ export function ChallengeWheel({
       <View style={styles.rim}>
         <Animated.View style={animatedStyle}>
           <WheelFace
-            size={size - 2 * RIM_WIDTH}
+            size={faceSize}
             segmentColors={WHEEL_COLORS}
             separatorColor={colors.card}
             renderSegment={renderSegment}
@@ -78,24 +81,12 @@ export function ChallengeWheel({
             <View style={[styles.hub, { width: hubSize, height: hubSize }]} />
           </WheelFace>
         </Animated.View>
+        {hasStopped && <ResultHighlight size={faceSize} />}
       </View>
       <View style={styles.logo}>
         <Logo size={hubSize * 0.56} />
       </View>
-      <Svg
-        width={POINTER_SIZE}
-        height={POINTER_SIZE}
-        viewBox="0 0 40 40"
-        style={styles.pointer}
-      >
-        <Path
-          d="M5 4h30L20 34Z"
-          fill={colors.text}
-          stroke={colors.card}
-          strokeWidth={4}
-          strokeLinejoin="round"
-        />
-      </Svg>
+      <WheelPointer wheelRotation={rotation} />
     </Pressable>
   );
 }
@@ -120,5 +111,4 @@ const createStyles = (colors: Palette) =>
     },
     hub: { borderRadius: radii.pill, backgroundColor: colors.card },
     logo: { pointerEvents: 'none' },
-    pointer: { position: 'absolute', top: -spacing.md, pointerEvents: 'none' },
   });

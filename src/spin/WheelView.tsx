@@ -7,8 +7,8 @@ import { Chip } from 'components/Chip';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { Text } from 'components/Text';
-import { useAppNavigation } from 'navigation/useAppNavigation';
 import { useIsShortScreen } from 'hooks/useIsShortScreen';
+import { useAppNavigation } from 'navigation/useAppNavigation';
 
 import { ChallengeWheel } from './ChallengeWheel';
 import { useWheel } from './useWheel';
@@ -22,8 +22,14 @@ export function WheelView({ isSpinning, onSpinningChange }: WheelViewProps) {
   const { t } = useTranslation(['spin', 'common']);
   const navigation = useAppNavigation();
   const isShortScreen = useIsShortScreen();
-  const { segments, targetSkill, rotation, startSpin, shouldOfferPro } =
-    useWheel(isSpinning, onSpinningChange);
+  const {
+    segments,
+    targetSkill,
+    rotation,
+    hasStopped,
+    startSpin,
+    shouldOfferPro,
+  } = useWheel(isSpinning, onSpinningChange);
 
   return (
     <Screen
@@ -61,6 +67,7 @@ export function WheelView({ isSpinning, onSpinningChange }: WheelViewProps) {
       <ChallengeWheel
         segments={segments}
         rotation={rotation}
+        hasStopped={hasStopped}
         isDisabled={isSpinning}
         onPress={startSpin}
       />

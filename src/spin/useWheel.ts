@@ -33,7 +33,7 @@ export function useWheel(
     () => onSpinningChange(false),
     [onSpinningChange],
   );
-  const { rotation, rotateToSegment } = useWheelRotation(endSpin);
+  const { rotation, hasStopped, rotateToSegment } = useWheelRotation(endSpin);
 
   async function startSpin() {
     setSpunSegments(currentSegments);
@@ -56,6 +56,7 @@ export function useWheel(
     segments: isSpinning ? spunSegments : currentSegments,
     targetSkill,
     rotation,
+    hasStopped: isSpinning && hasStopped,
     startSpin,
     shouldOfferPro: !isPro && isWalkthroughDone,
   };

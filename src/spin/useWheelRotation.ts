@@ -69,5 +69,5 @@ export function useWheelRotation(onReveal: () => void) {
     );
   }
 
-  return { rotation, rotateToSegment };
+  return { rotation, hasStopped, rotateToSegment };
 }

@@ -7,10 +7,8 @@ import { renderApp } from 'dev/testing/renderApp';
 
 /** A sheet's button can repeat the name of the row that opened it. */
 const getButton = name => screen.getAllByRole('button', { name }).at(-1);
-const setSwitch = (name, isOn) =>
-  act(async () =>
-    fireEvent(screen.getByRole('switch', { name }), 'valueChange', isOn),
-  );
+const toggleSwitch = name =>
+  act(async () => fireEvent.press(screen.getByRole('switch', { name })));
 const getNextReminderTime = ({ reminders }) =>
   new Date(reminders.getSchedule()[0].triggerAt).toISOString();
 
@@ -85,7 +83,7 @@ describe('account deletion', () => {
 
 it('withdraws AI consent', async () => {
   const { services } = await openSettingsRow('Privacy and your data');
-  await setSwitch('Allow AI feedback', false);
+  await toggleSwitch('Allow AI feedback');
   expect(services.server.getAccount(DEFAULT_UID).user.aiConsentAt).toBeNull();
 });
 
@@ -104,7 +102,7 @@ describe('the daily reminder', () => {
 
   it('requests the notification permission when it is switched on', async () => {
     const { services } = await openSettingsRow(/^Daily reminder/);
-    await setSwitch('Remind me', true);
+    await toggleSwitch('Remind me');
     expect(await services.permissions.getStatus('notifications')).toBe(
       'granted',
     );
@@ -113,7 +111,7 @@ describe('the daily reminder', () => {
   it('explains a denied notification permission', async () => {
     const { services } = await openSettingsRow(/^Daily reminder/);
     services.permissions.setStatus('notifications', 'denied');
-    await setSwitch('Remind me', true);
+    await toggleSwitch('Remind me');
     expect(screen.getByText('Notifications are off for Spoke')).toBeVisible();
   });
 
@@ -148,7 +146,7 @@ describe('the daily reminder', () => {
 
   it('is cancelled when it is switched off', async () => {
     const { services } = await openSettingsRow(/^Daily reminder/, withReminder);
-    await setSwitch('Remind me', false);
+    await toggleSwitch('Remind me');
     expect(services.reminders.getSchedule()).toEqual([]);
   });
 });

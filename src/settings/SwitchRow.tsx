@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch, View } from 'react-native';
 
 import type { IconComponent } from 'components/Icon';
 import { ListRow } from 'components/ListRow';
@@ -12,21 +12,31 @@ interface SwitchRowProps {
   onChange: (isOn: boolean) => void;
 }
 
+/** The whole row is the control; the platform's switch only shows the state. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
   const colors = useColors();
 
   return (
     <ListRow
       {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
       trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={isOn}
-          onValueChange={onChange}
-          thumbColor={colors.onPrimary}
-          trackColor={{ false: colors.controlBorder, true: colors.primary }}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={isOn}
+            thumbColor={colors.onPrimary}
+            trackColor={{ false: colors.controlBorder, true: colors.primary }}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+});

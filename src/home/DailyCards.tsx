@@ -13,10 +13,10 @@ import {
   DailyContentSheets,
 } from './DailyContentSheets';
 
-/** Below this width, in unscaled points, a half-width card cannot hold a long word. */
-const MIN_TWO_COLUMN_WIDTH = 360;
-/** A longer word takes the smaller type size in a half-width card. */
-const MAX_TITLE_WORD_LENGTH = 9;
+/** Below this width, in unscaled points, the word's column cannot hold a long word. */
+const MIN_TWO_COLUMN_WIDTH = 375;
+/** A longer word takes the smaller type size in its column. */
+const MAX_TITLE_WORD_LENGTH = 8;
 
 export function DailyCards() {
   const { t } = useTranslation('home');
@@ -27,11 +27,13 @@ export function DailyCards() {
   );
   const { word, definition } = getDailyWord(today);
   const hasTwoColumns = width / fontScale >= MIN_TWO_COLUMN_WIDTH;
-  const cardStyle = [styles.card, hasTwoColumns && styles.column];
 
   return (
     <View style={[styles.cards, hasTwoColumns && styles.columns]}>
-      <Card onPress={() => setVisibleSheet('word')} style={cardStyle}>
+      <Card
+        onPress={() => setVisibleSheet('word')}
+        style={[styles.card, hasTwoColumns && styles.wordColumn]}
+      >
         <Text variant="label" tone="secondary">
           {t('word.title')}
         </Text>
@@ -49,15 +51,14 @@ export function DailyCards() {
           {definition}
         </Text>
       </Card>
-      <Card onPress={() => setVisibleSheet('insight')} style={cardStyle}>
+      <Card
+        onPress={() => setVisibleSheet('insight')}
+        style={[styles.card, hasTwoColumns && styles.insightColumn]}
+      >
         <Text variant="label" tone="secondary">
           {t('insight.title')}
         </Text>
-        <Text
-          variant="caption"
-          weight="medium"
-          numberOfLines={hasTwoColumns ? 4 : undefined}
-        >
+        <Text variant="caption" weight="medium">
           {getDailyInsight(today).text}
         </Text>
       </Card>
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   columns: { flexDirection: 'row' },
   card: { gap: spacing.xs },
-  column: { flex: 1 },
+  wordColumn: { width: '43%' },
+  insightColumn: { flex: 1 },
 });

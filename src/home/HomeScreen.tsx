@@ -11,9 +11,9 @@ export function HomeScreen() {
   return (
     <Screen>
       <HomeHeader />
-      <HomeNotice />
       <WeekRow />
       <TodayPanel />
+      <HomeNotice />
       <IndexCard />
       <DailyCards />
     </Screen>

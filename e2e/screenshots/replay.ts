@@ -36,15 +36,29 @@ for (const mediaKind of MEDIA_KINDS) {
     }),
     steps: async ({ page }) => {
       await openReplay(page);
-      await page.getByText('looked', { exact: true }).click();
+      await page.getByText('manager', { exact: true }).click();
+    },
+  });
+  defineReplayScreenshot(`${mediaKind}-not-scored`, {
+    account: createSeedAccount({
+      sessions: [createFailedSession('scoring_failed', { mediaKind })],
+    }),
+    steps: async ({ page, services }) => {
+      await openReplay(page);
+      await page.getByRole('slider').waitFor();
+      await services.evaluate(({ player }) => player.playTo(31));
     },
   });
 }
 
-defineReplayScreenshot('not-scored', {
+defineReplayScreenshot('video-expanded', {
   account: createSeedAccount({
-    sessions: [createFailedSession('scoring_failed')],
+    sessions: [createScoredSession({ mediaKind: 'video' })],
   }),
+  steps: async ({ page }) => {
+    await openReplay(page);
+    await page.getByRole('button', { name: 'Enlarge video' }).click();
+  },
 });
 defineReplayScreenshot('loading', {
   configure: services => services.api.createDownloadUrl.hold(),

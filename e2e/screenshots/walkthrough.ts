@@ -9,9 +9,23 @@ WALKTHROUGH_STEPS.forEach((step, walkthroughStep) => {
   defineScreenshot(`walkthrough/${walkthroughStep + 1}-${step}`, {
     account: createSeedAccount({
       user: { walkthroughStep, walkthroughDone: false },
+      sessions:
+        walkthroughStep > WALKTHROUGH_STEPS.indexOf('record')
+          ? [createScoredSession()]
+          : [],
     }),
     steps: ({ page }) => page.getByText('This tour runs once.').waitFor(),
   });
+});
+
+defineScreenshot('walkthrough/recording-skipped', {
+  account: createSeedAccount({
+    user: {
+      walkthroughStep: WALKTHROUGH_STEPS.indexOf('word'),
+      walkthroughDone: false,
+    },
+  }),
+  steps: ({ page }) => page.getByText('This tour runs once.').waitFor(),
 });
 
 const COMPARISON_SESSIONS = {

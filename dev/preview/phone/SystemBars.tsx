@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useReducer, useState, useSyncExternalStore } from 'react';
 
 import { MS_PER_SECOND } from 'domain/calendar';
 import { toWallClock } from 'domain/timeZone';
@@ -9,11 +9,22 @@ const WIFI_PATH =
 const AIRPLANE_PATH =
   'M16 8q0-1.2-2-1.2h-3.5L6.2 1H4.6l2.2 5.8H3L1.6 5H.4l1 3-1 3h1.2L3 9.2h3.8L4.6 15h1.6l4.3-5.8H14q2 0 2-1.2z';
 
-/** The status bar and home indicator, drawn over the app. */
+/** React Navigation sets the document's title to the name of the current route. */
+function subscribeToRouteName(listener: () => void): () => void {
+  const observer = new MutationObserver(listener);
+  observer.observe(document.head, { childList: true, subtree: true });
+  return () => observer.disconnect();
+}
+
+/** The status bar and home indicator, drawn over the app. `StatusBar` does nothing in a browser. */
 export function SystemBars({ services }: { services: AppServices }) {
   const { clock, connectivity, device } = services;
   const [isOnline, setIsOnline] = useState(true);
   const [now, refreshNow] = useReducer(() => clock.now(), clock.now());
+  const routeName = useSyncExternalStore(
+    subscribeToRouteName,
+    () => document.title,
+  );
 
   useEffect(() => connectivity.subscribe(setIsOnline), [connectivity]);
   useEffect(() => {
@@ -22,7 +33,7 @@ export function SystemBars({ services }: { services: AppServices }) {
   }, []);
 
   return (
-    <>
+    <div className={routeName === 'Record' ? 'always-dark' : undefined}>
       <div
         className="status-bar"
         data-time={toWallClock(now, device.getTimeZone()).time.replace(
@@ -37,6 +48,6 @@ export function SystemBars({ services }: { services: AppServices }) {
         </svg>
       </div>
       <div className="home-indicator" />
-    </>
+    </div>
   );
 }

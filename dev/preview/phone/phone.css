@@ -6,6 +6,34 @@
   color-scheme: light dark;
   font-synthesis: none;
   text-rendering: geometricPrecision;
+  text-wrap-style: pretty;
+}
+
+/* Android's `textBreakStrategy="balanced"`, which react-native-web ignores. */
+[style*='text-align: center'] {
+  text-wrap-style: balance;
+}
+
+/* A phone's switch. react-native-web ignores `thumbColor` while the switch is on. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  & > div:nth-child(2) {
+    top: 5.5px;
+    background-color: white !important;
+    scale: 1.35;
+    translate: 5.5px;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    translate: -5.5px;
+  }
 }
 
 html,
@@ -14,6 +42,13 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+}
+
+/* The native splash screen, which shows until the app renders its first screen. */
+body {
+  background: light-dark(#f4f4f5, #0a0a0b)
+    url('../../../ios/Spoke/Images.xcassets/SplashLogo.imageset/image@3x.png')
+    center / 112px no-repeat;
 }
 
 #root {
@@ -35,14 +70,16 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
-/* The blend mode makes the bars dark on a light screen, since StatusBar does nothing in a browser. */
 .status-bar,
 .home-indicator {
   position: fixed;
   z-index: 100000;
-  color: white;
-  mix-blend-mode: difference;
+  color: light-dark(black, white);
   pointer-events: none;
+}
+
+.always-dark {
+  color-scheme: dark;
 }
 
 .status-bar {

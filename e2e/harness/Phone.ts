@@ -17,7 +17,12 @@ export class Phone {
   /** Also relaunches a running app, which keeps its storage and settings. */
   async launchApp(): Promise<void> {
     await this.page.goto('/app.html', { timeout: 0 });
-    await this.getControls();
+    const isLaunched = await this.page.evaluate(async () =>
+      Boolean(await window.previewControls),
+    );
+    if (!isLaunched) {
+      throw new Error('app.html failed to load its modules');
+    }
   }
 
   getControls(): Promise<JSHandle<PreviewControls>> {

@@ -6,7 +6,8 @@ const BROWSER_ONLY_MESSAGES = [/^BackHandler is not supported on web/];
 /** Returns a list that receives every uncaught exception, failed module and `console.error` call of `page`. */
 export function collectPageErrors(page: Page): string[] {
   const errors: string[] = [];
-  page.on('pageerror', error => errors.push(error.stack ?? error.message));
+  // An import of a missing export has an empty stack.
+  page.on('pageerror', error => errors.push(error.stack || error.message));
   page.on('console', message => {
     // The browser's own reports of failed requests have no arguments.
     const isScriptError =

@@ -19,6 +19,9 @@ export async function openFeedback(
   });
   await app.user.press(screen.getByRole('tab', { name: 'History' }));
   const [newestRow] = screen.getAllByRole('button', { name: / · / });
+  if (!newestRow) {
+    throw new Error('options.sessions must not be empty');
+  }
   await app.user.press(newestRow);
   return app;
 }

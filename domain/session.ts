@@ -33,11 +33,11 @@ export type RejectionReason = (typeof REJECTION_REASONS)[number];
 
 export type FailureReason =
   | RejectionReason
-  /** HTTP 429, 5xx or a timeout from the AI service. The queue retries it automatically. */
+  /** An AI outage (HTTP 429, 5xx, timeout) or the daily transcription limit. The queue retries it. */
   | 'ai_unavailable'
   /** A refusal or invalid output from the AI service, or an unexpected server error. */
   | 'scoring_failed'
-  /** The scored sessions of the date, or the transcriptions of the UTC day, are at their limit. */
+  /** The scored sessions of the date are at their limit. */
   | 'quota_exceeded'
   /** The challenge is `proOnly` and the session is not covered by a subscription. */
   | 'pro_required'

@@ -119,6 +119,10 @@ export async function acquireLease(
   if (quotaStatus === 'exceeded') {
     return saveFailure(account, session, 'quota_exceeded');
   }
+  if (quotaStatus === 'rate_limited') {
+    // Retries in a scoring outage can reach this limit, so phones must keep retrying.
+    return saveFailure(account, session, 'ai_unavailable');
+  }
 
   const lease = createLease(now);
   addUsage(account, lease.transcriptionDate, 'transcriptionCount', 1);

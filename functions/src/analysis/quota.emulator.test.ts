@@ -9,6 +9,11 @@ const QUOTA_EXCEEDED = {
   status: 'failed',
   session: { failureReason: 'quota_exceeded' },
 };
+/** The only failure that phones retry automatically. */
+const AI_UNAVAILABLE = {
+  status: 'failed',
+  session: { failureReason: 'ai_unavailable' },
+};
 
 /** The emulator resolves each lock conflict with a timeout, followed by the client's backoff. */
 const CONTENTION_TIMEOUT_MS = 180_000;
@@ -148,7 +153,15 @@ describe('with 39 of the 40 transcriptions of a UTC day used', () => {
     await submitFailingSession('a', 'scoring_failed', true);
 
     expect(await client.submitSession({ id: 'b' })).toMatchObject(
-      QUOTA_EXCEEDED,
+      AI_UNAVAILABLE,
+    );
+  });
+
+  it('keeps a session retryable when a scoring outage uses the last one', async () => {
+    await submitFailingSession('a', 'ai_unavailable', true);
+
+    expect(await client.analyseSession({ id: 'a' })).toMatchObject(
+      AI_UNAVAILABLE,
     );
   });
 

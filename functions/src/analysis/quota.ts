@@ -11,8 +11,14 @@ import { readLeasedSessions } from './lease';
 
 const MAX_TRANSCRIPTIONS_PER_DAY = 40;
 
-/** `reserved`: running analyses hold the rest of the quota, and release it if they fail. */
-type QuotaStatus = 'available' | 'reserved' | 'exceeded';
+type QuotaStatus =
+  | 'available'
+  /** Running analyses hold the rest of the date's quota, and release it if they fail. */
+  | 'reserved'
+  /** Stored scores have used the date's quota. */
+  | 'exceeded'
+  /** The account has no transcription left until the next UTC day. */
+  | 'rate_limited';
 
 async function readUsage(
   { transaction, references }: AccountTransaction,
@@ -48,11 +54,11 @@ export async function readQuotaStatus(
   ]);
 
   const quota = getSessionQuota(isProSession(account.user, session, now));
-  if (
-    scoredCount >= quota ||
-    transcriptionCount >= MAX_TRANSCRIPTIONS_PER_DAY
-  ) {
+  if (scoredCount >= quota) {
     return 'exceeded';
+  }
+  if (transcriptionCount >= MAX_TRANSCRIPTIONS_PER_DAY) {
+    return 'rate_limited';
   }
   const reservedCount = leasedSessions.filter(
     ({ date }) => date === session.date,

@@ -1,3 +1,5 @@
+import { logger } from 'firebase-functions/logger';
+
 import { cutSample } from 'dev/samples/cutSample';
 import { cutTranscript, getSamplePaths, loadSample } from 'dev/samples/sample';
 import { getDevAiSettings } from 'dev/servers/ai/aiSettings';
@@ -32,6 +34,7 @@ beforeAll(async () => {
   speechPath = await encodeFile('speech.m4a', getSpeechInput(20));
 });
 beforeEach(async () => {
+  jest.spyOn(logger, 'warn').mockImplementation();
   aiServer.reset();
   await aiServer.registerTranscript(speechPath, cutTranscript(SAMPLE, 20));
 });
@@ -149,6 +152,24 @@ describe('analyseRecording', () => {
     await aiServer.registerTranscript(speechPath, 'again '.repeat(5000));
 
     expect((await analyseFile(speechPath)).reason).toBe('scoring_failed');
+  });
+
+  it('gives no score to a repetition loop of 300 words in 20 s', async () => {
+    await aiServer.registerTranscript(speechPath, 'again '.repeat(300));
+
+    expect((await analyseFile(speechPath)).reason).toBe('scoring_failed');
+  });
+
+  it('counts a repetition loop as a transcription', async () => {
+    await aiServer.registerTranscript(speechPath, 'again '.repeat(5000));
+
+    expect((await analyseFile(speechPath)).wasTranscribed).toBe(true);
+  });
+
+  it('scores speech at 450 wpm', async () => {
+    await aiServer.registerTranscript(speechPath, 'faster '.repeat(150));
+
+    expect((await analyseFile(speechPath)).status).toBe('scored');
   });
 
   it.each([

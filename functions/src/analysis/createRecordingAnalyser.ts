@@ -1,3 +1,4 @@
+import { logger } from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
 import { splitWords } from 'domain/words';
@@ -16,6 +17,8 @@ import {
 import type { SpeechAnalyser } from './speech/SpeechAnalyser';
 
 const MIN_WORD_COUNT = 10;
+/** About 650 wpm. A longer transcription is a repetition loop of the model. */
+const MAX_CHARACTERS_PER_SEC = 60;
 /** A decoded recording of 180 s occupies about 15 MB until it is aligned. */
 const MAX_DECODED_RECORDINGS = 8;
 
@@ -62,6 +65,10 @@ export function createRecordingAnalyser({
     state.wasTranscribed = true;
 
     const transcription = result.text;
+    if (transcription.length > MAX_CHARACTERS_PER_SEC * durationSec) {
+      logger.warn('AI output is unusable', { cause: 'repetition_loop' });
+      return createFailure('scoring_failed', state);
+    }
     const words = splitWords(transcription);
     if (words.length < MIN_WORD_COUNT) {
       return createFailure('no_speech', state);

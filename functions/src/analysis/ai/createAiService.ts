@@ -17,8 +17,7 @@ const TEMPORARY_CLIENT_ERRORS = [408, 409, 429];
  */
 const TRANSCRIPTION_PROMPT = 'Um, so, I mean, uh, like, you know.';
 
-/** Three minutes of speech have under 6,000 characters; far more is a repetition loop. */
-const transcriptionSchema = z.object({ text: z.string().max(15_000) });
+const transcriptionSchema = z.object({ text: z.string() });
 
 const settingsSchema = z.object({
   // The SDK would replace an empty URL with OpenAI's.

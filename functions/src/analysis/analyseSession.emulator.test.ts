@@ -5,6 +5,7 @@ import { logger } from 'firebase-functions/logger';
 import { getDailyWord } from 'content/dailyEntries';
 import { DEFAULT_NOW } from 'dev/fakes/createFakeClock';
 import { createQueuedSession, createSpunDraw } from 'dev/seed/sessions';
+import { createTestClient } from 'dev/testing/server/createTestClient';
 import { startTestServer } from 'dev/testing/server/startTestServer';
 import { MS_PER_HOUR } from 'domain/calendar';
 import { addSavedSession } from 'domain/draw';
@@ -150,6 +151,21 @@ it('fails the session with scoring_failed when the analyser throws', async () =>
     status: 'failed',
     session: { failureReason: 'scoring_failed' },
   });
+});
+
+it('takes no lease when the AI settings are invalid', async () => {
+  jest.spyOn(logger, 'error').mockImplementationOnce(() => {});
+  const misconfiguredServices = {
+    ...server.services,
+    get recordingAnalyser() {
+      throw new Error('baseUrl is invalid');
+    },
+  };
+  await Promise.allSettled([
+    createTestClient(misconfiguredServices, { uid: 'user-1' }).submitSession(),
+  ]);
+
+  expect((await client.analyseSession()).status).toBe('scored');
 });
 
 describe.each(['ai_unavailable', 'scoring_failed'])(

@@ -5,12 +5,13 @@ import type { AnalyseResponse, ApiRequest } from 'domain/api';
 
 import { runAccountTransaction } from '../firestore/accountTransaction';
 import { logErrorWithoutMessage } from '../logError';
+import type { MediaBucket } from '../media/MediaBucket';
 import { getObjectName } from '../media/objectNames';
 import type { ServerServices } from '../ServerServices';
 import { withTemporaryDirectory } from '../withTemporaryDirectory';
 import { acquireLease, type LeasedAnalysis } from './acquireLease';
 import { commitAnalysis } from './commitAnalysis';
-import type { AnalysisResult } from './RecordingAnalyser';
+import type { AnalysisResult, RecordingAnalyser } from './RecordingAnalyser';
 
 /** The fault may have followed the transcription, so that counts towards the daily limit. */
 const SERVER_FAULT_RESULT: AnalysisResult = {
@@ -20,7 +21,8 @@ const SERVER_FAULT_RESULT: AnalysisResult = {
 };
 
 function analyseObject(
-  { bucket, recordingAnalyser }: ServerServices,
+  bucket: MediaBucket,
+  recordingAnalyser: RecordingAnalyser,
   objectName: string,
   { session, challenge }: LeasedAnalysis,
 ): Promise<AnalysisResult> {
@@ -41,7 +43,8 @@ export async function analyseSession(
   uid: string,
   { session, sourceKind }: ApiRequest<'analyseSession'>,
 ): Promise<AnalyseResponse> {
-  const { bucket, clock, firestore } = services;
+  // Reading `recordingAnalyser` throws for invalid AI settings, so it precedes the lease.
+  const { bucket, clock, firestore, recordingAnalyser } = services;
   const objectName = getObjectName(uid, session.id, sourceKind);
   const isUploaded = await bucket.hasObject(objectName);
 
@@ -52,12 +55,15 @@ export async function analyseSession(
     return analysis;
   }
 
-  const result = await analyseObject(services, objectName, analysis).catch(
-    (error: unknown) => {
-      logErrorWithoutMessage(`Analysis of session ${session.id} failed`, error);
-      return SERVER_FAULT_RESULT;
-    },
-  );
+  const result = await analyseObject(
+    bucket,
+    recordingAnalyser,
+    objectName,
+    analysis,
+  ).catch((error: unknown) => {
+    logErrorWithoutMessage(`Analysis of session ${session.id} failed`, error);
+    return SERVER_FAULT_RESULT;
+  });
   return runAccountTransaction(firestore, uid, account =>
     commitAnalysis(account, analysis, result, clock.now()),
   );

@@ -34,6 +34,27 @@ it('logs nothing from sign-in through analysis to account deletion', async () =>
   expect(logEntries).toEqual([]);
 });
 
+it('logs a network error without the purchase token in its URL', async () => {
+  server.services.storeVerifier = {
+    async verifyReceipt({ purchaseToken }) {
+      // The message format of google-auth-library's transport.
+      throw new Error(
+        `request to https://play.example.com/tokens/${purchaseToken} failed, reason: socket hang up`,
+      );
+    },
+  };
+  const client = await server.addAccount();
+  const receipt = { store: 'play', purchaseToken: 'token-1' };
+
+  await Promise.allSettled([
+    client.call('validateStoreTransaction', { receipt, isRestore: false }),
+  ]);
+
+  expect(logEntries).toEqual([
+    expect.stringContaining('request to [redacted] failed'),
+  ]);
+});
+
 describe('a mail error that quotes the address and the code', () => {
   let code;
   let apiError;

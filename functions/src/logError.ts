@@ -2,7 +2,8 @@ import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
 const STACK_FRAME = /^ +at .+:\d+:\d+\)?$/gm;
-const ADDRESS_OR_CODE = /\S+@\S+|\b\d{6}\b/g;
+/** An e-mail address, a sign-in code, or a URL, which can hold a purchase token or a signature. */
+const SENSITIVE_TEXT = /\S+@\S+|\b\d{6}\b|https?:\/\/\S+/g;
 
 // Other fields are omitted, because libraries attach whole requests to their errors.
 const errorSchema = z
@@ -11,7 +12,7 @@ const errorSchema = z
     code: z.union([z.string(), z.number()]).nullable(),
     message: z
       .string()
-      .overwrite(message => message.replace(ADDRESS_OR_CODE, '[redacted]')),
+      .overwrite(message => message.replace(SENSITIVE_TEXT, '[redacted]')),
     stack: z
       .string()
       .overwrite(stack => stack.match(STACK_FRAME)?.join('\n') ?? ''),
@@ -19,7 +20,7 @@ const errorSchema = z
   .partial()
   .catch({});
 
-/** Logs `error` without e-mail addresses or sign-in codes. */
+/** Logs `error` without e-mail addresses, sign-in codes or URLs. */
 export function logError(summary: string, error: unknown): void {
   logger.error(summary, { error: errorSchema.parse(error) });
 }

@@ -42,6 +42,21 @@ it('sends a code immediately after five failed sends', async () => {
   });
 });
 
+it('refuses an IP address after 30 failed sends', async () => {
+  client = createTestClient(server.services, {
+    uid: null,
+    forwardedFor: '203.0.113.7',
+  });
+  for (let index = 0; index < 30; index += 1) {
+    await requestCodeDuringOutage();
+  }
+
+  expect(await client.call('requestCode', { email })).toEqual({
+    status: 'rate_limited',
+    retryAfterSec: 3600,
+  });
+});
+
 it('keeps the previous code valid after a failed resend', async () => {
   const code = await requestSignInCode(server, email);
   server.clock.advanceBy(MS_PER_MINUTE);

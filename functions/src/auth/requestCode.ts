@@ -35,14 +35,14 @@ export async function requestCode(
   const expiresAt = now + CODE_LIFETIME_MINUTES * MS_PER_MINUTE;
   try {
     await services.mailer.sendMail(composeCodeMessage(email, code));
-    // A failed send is not rate-limited, so its code must never become guessable.
+    // A failed send does not count for the address, so its code must never become guessable.
     await getSignInReference(services, email).set({
       requestedAt: now,
       code: { hash, expiresAt, attemptCount: 0 },
       deleteAfter: Timestamp.fromMillis(expiresAt),
     });
   } catch (error) {
-    await cancelSend(services, { email, network, now });
+    await cancelSend(services, { email, now });
     throw error;
   }
   return { status: 'sent' };

@@ -78,19 +78,23 @@ export function reserveSend(
   });
 }
 
-/** Reverts `reserveSend`, so that a mail outage does not use up the limits. */
+/**
+ * Reverts `reserveSend` for the address, so that a mail outage does not use up its limit.
+ * The IP address keeps its count, which bounds messages to recipients that do not exist.
+ */
 export function cancelSend(
   services: ServerServices,
-  request: SendRequest,
+  { email, now }: Omit<SendRequest, 'network'>,
 ): Promise<void> {
-  const reference = getSignInReference(services, request.email);
+  const reference = getSignInReference(services, email);
+  const addressLimit = getAddressRateLimit(services, email);
 
   return services.firestore.runTransaction(async transaction => {
     const signIn = (await transaction.get(reference)).data();
-    const windows = await readRateWindows(services, transaction, request);
+    const window = await readRateWindow(transaction, addressLimit, now);
 
-    windows.forEach(window => window.removeRequest());
-    if (signIn?.requestedAt === request.now) {
+    window.removeRequest();
+    if (signIn?.requestedAt === now) {
       transaction.update(reference, { requestedAt: null });
     }
   });

@@ -13,15 +13,22 @@ export interface PurchaseDocument {
   recheckUntil: EpochMs | null;
 }
 
+/** An unbound purchase holds no token, because the stores keep reporting those of a deleted account. */
 export function createPurchaseDocument(
   purchase: Purchase,
   binding: Binding | null,
 ): PurchaseDocument {
-  const isRechecked = purchase.playToken !== null && binding !== null;
+  if (binding === null) {
+    return {
+      purchase: { ...purchase, buyer: null, playToken: null },
+      binding,
+      recheckUntil: null,
+    };
+  }
   return {
     purchase,
     binding,
-    recheckUntil: isRechecked
+    recheckUntil: purchase.playToken
       ? calculateAccessEnd(purchase) + PLAY_TOKEN_LIFETIME_MS
       : null,
   };

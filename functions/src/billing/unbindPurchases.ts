@@ -14,11 +14,7 @@ export function unbindPurchases(
   const { purchases } = getAccountReferences(firestore, uid);
   return firestore.runTransaction(async transaction => {
     for (const snapshot of (await transaction.get(purchases)).docs) {
-      const purchase = {
-        ...snapshot.data().purchase,
-        buyer: null,
-        playToken: null,
-      };
+      const { purchase } = snapshot.data();
       transaction.set(snapshot.ref, createPurchaseDocument(purchase, null));
     }
   });

@@ -52,7 +52,9 @@ function saveProfile(
   const changedUser = applyProfileChanges(user, changes);
   if (!isDeepStrictEqual(changedUser, user)) {
     transaction.update(references.user, {
-      ...changedUser,
+      ...changes,
+      walkthroughStep: changedUser.walkthroughStep,
+      walkthroughDone: changedUser.walkthroughDone,
       updatedAt: FieldValue.serverTimestamp(),
     });
   }

@@ -1,10 +1,9 @@
-import { HttpsError } from 'firebase-functions/https';
 import { logger } from 'firebase-functions/logger';
 
 import type { ApiRequest, StoreTransactionResponse } from 'domain/api';
 
 import { runAccountTransaction } from '../firestore/accountTransaction';
-import { readRateWindow } from '../firestore/rateLimit';
+import { enforceRateLimit } from '../firestore/rateLimit';
 import type { ServerServices } from '../ServerServices';
 import { recordReceipt } from './recordReceipt';
 
@@ -18,23 +17,12 @@ function countReceipt(
   return runAccountTransaction(
     firestore,
     uid,
-    async ({ transaction, references }) => {
+    ({ transaction, references }) => {
       const rateLimit = {
         reference: references.receiptRateLimit,
         maxRequestsPerHour: MAX_RECEIPTS_PER_HOUR,
       };
-      const rateWindow = await readRateWindow(
-        transaction,
-        rateLimit,
-        clock.now(),
-      );
-      if (rateWindow.waitMs > 0) {
-        throw new HttpsError(
-          'resource-exhausted',
-          `The limit is ${MAX_RECEIPTS_PER_HOUR} receipts per hour.`,
-        );
-      }
-      rateWindow.addRequest();
+      return enforceRateLimit(transaction, rateLimit, clock.now());
     },
   );
 }

@@ -3,6 +3,7 @@ import {
   Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 
 import { type EpochMs, MS_PER_HOUR } from 'domain/calendar';
 
@@ -50,4 +51,20 @@ export async function readRateWindow(
       );
     },
   };
+}
+
+/** Counts one request, or throws `resource-exhausted` at the limit. */
+export async function enforceRateLimit(
+  transaction: Transaction,
+  rateLimit: RateLimit,
+  now: EpochMs,
+): Promise<void> {
+  const window = await readRateWindow(transaction, rateLimit, now);
+  if (window.waitMs > 0) {
+    throw new HttpsError(
+      'resource-exhausted',
+      `The limit is ${rateLimit.maxRequestsPerHour} requests per hour.`,
+    );
+  }
+  window.addRequest();
 }

@@ -31,7 +31,7 @@ function createConverter<
   };
 }
 
-export function getCollection<Document extends DocumentData>(
+function getCollection<Document extends DocumentData>(
   parent: Firestore | DocumentReference,
   collectionId: string,
 ): CollectionReference<Document> {

@@ -1,5 +1,3 @@
-import { HttpsError } from 'firebase-functions/https';
-
 import type { ApiRequest, UploadUrlResponse } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
 import { MAX_UPLOAD_BYTES } from 'domain/media';
@@ -8,7 +6,7 @@ import {
   type AccountTransaction,
   runAccountTransaction,
 } from '../firestore/accountTransaction';
-import { readRateWindow } from '../firestore/rateLimit';
+import { enforceRateLimit } from '../firestore/rateLimit';
 import type { ServerServices } from '../ServerServices';
 import { ORPHAN_LIFETIME_MS, UPLOAD_URL_LIFETIME_MS } from './lifetimes';
 import { getObjectName, getSessionPrefix } from './objectNames';
@@ -29,14 +27,7 @@ async function registerUpload(
     reference: references.uploadRateLimit,
     maxRequestsPerHour: MAX_UPLOAD_URLS_PER_HOUR,
   };
-  const rateWindow = await readRateWindow(transaction, rateLimit, now);
-  if (rateWindow.waitMs > 0) {
-    throw new HttpsError(
-      'resource-exhausted',
-      `The limit is ${MAX_UPLOAD_URLS_PER_HOUR} upload URLs per hour.`,
-    );
-  }
-  rateWindow.addRequest();
+  await enforceRateLimit(transaction, rateLimit, now);
 
   if (!session) {
     // analyseSession cancels this task when it stores the session.

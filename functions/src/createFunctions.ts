@@ -14,13 +14,12 @@ import { recheckPlayPurchases } from './billing/recheckPlayPurchases';
 import { handleCall } from './handleCall';
 import type { ServerServices } from './ServerServices';
 
-type FunctionName = CallableName | 'cleanUpDeletedData';
-
 const DEFAULT_OPTIONS = {
   memory: '512MiB',
   timeoutSeconds: 60,
   concurrency: 40,
-  maxInstances: 20,
+  // Cloud Run refuses a deployment above the project's quota, which can start this low.
+  maxInstances: 10,
 } as const;
 
 /** The temporary directory is in memory, and an analysis can download a 100 MB video. */
@@ -29,7 +28,6 @@ export const ANALYSIS_OPTIONS = {
   cpu: 2,
   timeoutSeconds: ANALYSE_SESSION_TIMEOUT_SEC,
   concurrency: 4,
-  maxInstances: 50,
 } as const;
 
 /**
@@ -38,7 +36,7 @@ export const ANALYSIS_OPTIONS = {
  */
 export function createFunctions(
   getServices: () => ServerServices,
-  secrets: Partial<Record<FunctionName, SecretParam[]>> = {},
+  secrets: Partial<Record<CallableName, SecretParam[]>> = {},
 ) {
   function createCallable(name: CallableName, options: CallableOptions = {}) {
     return onCall<unknown>(
@@ -81,7 +79,7 @@ export function createFunctions(
         schedule: 'every 60 minutes',
         timeoutSeconds: 540,
         maxInstances: 1,
-        secrets: secrets.cleanUpDeletedData ?? [],
+        secrets: [],
       },
       () => cleanUpDeletedData(getServices()),
     ),

@@ -1,0 +1,69 @@
+import { DeviceEventEmitter, NativeModules } from 'react-native';
+
+// NetInfo's own JavaScript runs on this module, which it reads when it is imported.
+const nativeModule = {
+  addListener: jest.fn(),
+  removeListeners: jest.fn(),
+  configure: jest.fn(),
+  getCurrentState: jest.fn(),
+};
+NativeModules.RNCNetInfo = nativeModule;
+const { createConnectivity } = jest.requireActual('./createConnectivity');
+
+const WIFI = { type: 'wifi', isConnected: true };
+const NO_NETWORK = { type: 'none', isConnected: false };
+
+const fetchMock = jest
+  .spyOn(globalThis, 'fetch')
+  .mockResolvedValue({ status: 204 });
+
+jest.useFakeTimers();
+
+async function subscribeInState(state) {
+  nativeModule.getCurrentState.mockResolvedValue(state);
+  const listener = jest.fn();
+  const unsubscribe = createConnectivity().subscribe(listener);
+  await jest.advanceTimersByTimeAsync(0);
+  return { listener, unsubscribe };
+}
+
+function changeState(state) {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', state);
+}
+
+it.each([
+  [WIFI, true],
+  [NO_NETWORK, false],
+  [{ type: 'unknown', isConnected: null }, true],
+  [{ type: 'unknown', isConnected: false }, true],
+  [{ ...WIFI, isInternetReachable: false }, true],
+])('reports %j as isOnline %s', async (state, expectedIsOnline) => {
+  const { listener } = await subscribeInState(state);
+
+  expect(listener).toHaveBeenLastCalledWith(expectedIsOnline);
+});
+
+it('reports a reconnection', async () => {
+  const { listener } = await subscribeInState(NO_NETWORK);
+
+  changeState(WIFI);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+it('stops reporting after unsubscribing', async () => {
+  const { listener, unsubscribe } = await subscribeInState(NO_NETWORK);
+
+  unsubscribe();
+  changeState(WIFI);
+
+  expect(listener).toHaveBeenLastCalledWith(false);
+});
+
+it('sends no reachability request', async () => {
+  await subscribeInState(WIFI);
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(fetchMock).not.toHaveBeenCalled();
+});

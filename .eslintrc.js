@@ -81,6 +81,25 @@ function createImportBoundary(files, allowedDirectories, extraPatterns = []) {
 const COLOR_PATTERN =
   '/^(#[0-9a-f]{3,8}$|(rgb|hsl)a?\\(|(white|black|red|green|blue|gr[ae]y)$)/i';
 
+const HERMES_MESSAGE =
+  'Hermes does not implement this, although Node and browsers do.';
+const HERMES_MISSING_GLOBALS = [
+  { name: 'structuredClone', message: HERMES_MESSAGE },
+];
+const HERMES_MISSING_PROPERTIES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'crypto', property: 'randomUUID' },
+  { object: 'crypto', property: 'subtle' },
+  { object: 'Intl', property: 'DisplayNames' },
+  { object: 'Intl', property: 'DurationFormat' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'Locale' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'supportedValuesOf' },
+].map(restriction => ({ ...restriction, message: HERMES_MESSAGE }));
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
@@ -98,8 +117,17 @@ module.exports = {
       rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
     },
     {
+      files: ['**'],
+      excludedFiles: [...TEST_FILES, '{dev,e2e,functions,scripts}/**'],
+      rules: {
+        'no-restricted-globals': ['error', ...HERMES_MISSING_GLOBALS],
+        'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
+      },
+    },
+    {
       files: [
         'App.tsx',
+        'registerApp.tsx',
         '{components,hooks,navigation,services,src,store,widgets}/**',
       ],
       excludedFiles: TEST_FILES,
@@ -108,6 +136,7 @@ module.exports = {
         'no-restricted-globals': [
           'error',
           { name: '__DEV__', message: 'Entry points select the services.' },
+          ...HERMES_MISSING_GLOBALS,
         ],
         'no-restricted-syntax': [
           'error',

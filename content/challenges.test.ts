@@ -12,6 +12,7 @@ const MAX_PROMPT_LENGTH = 190;
 const MAX_HINT_LENGTH = 60;
 const GENDERED_WORD_PATTERN =
   /\b(he|she|him|his|hers?|m[ae]n|wom[ae]n|boyfriend|girlfriend|husband|wife)\b/i;
+const SLOW_DELIVERY_PATTERN = /slowly|slow right down|long(er)? pauses?/i;
 
 /** Returns the ids of matching entries, so that a failed assertion lists them. */
 function findIds(predicate: (entry: CatalogueEntry) => boolean): string[] {
@@ -143,6 +144,15 @@ describe('wording', () => {
 
   test('no text contains an ASCII apostrophe or quotation mark', () => {
     expect(texts.filter(text => /['"]/.test(text))).toEqual([]);
+  });
+
+  test('no pace challenge asks for a delivery that lowers the pace score', () => {
+    const slowIds = findIds(
+      ({ skill, prompt }) =>
+        skill === 'pace' && SLOW_DELIVERY_PATTERN.test(prompt),
+    );
+
+    expect(slowIds).toEqual([]);
   });
 
   test('no text contains a gendered pronoun or noun', () => {

@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: 2,
   },
   pill: {
     flexDirection: 'row',

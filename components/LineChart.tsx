@@ -70,7 +70,7 @@ export function LineChart({
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <Svg width="100%" height={height}>
-        {width > 0 && (
+        {width > 0 && points.length > 0 && (
           <>
             {renderBackground({ width, points, getY })}
             <Polyline

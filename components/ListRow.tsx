@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from 'constants/theme/layout';
 import type { TextTone } from 'constants/theme/tones';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -18,7 +19,9 @@ interface ListRowProps extends Omit<ViewProps, 'children'> {
   tone?: TextTone;
   icon?: IconComponent;
   leading?: ReactNode;
-  /** Defaults to a chevron when the row is pressable; null shows nothing. */
+  /** A chip after the texts, or below them with very large text. */
+  badge?: ReactNode;
+  /** Defaults to a chevron when the row is pressable and has no badge; null shows nothing. */
   trailing?: ReactNode;
   onPress?: () => void;
 }
@@ -31,10 +34,14 @@ export function ListRow({
   icon,
   leading,
   onPress,
-  trailing = onPress && <Icon icon={ChevronRight} size={18} tone="secondary" />,
+  badge,
+  trailing = onPress && !badge && (
+    <Icon icon={ChevronRight} size={18} tone="secondary" />
+  ),
   style,
   ...viewProps
 }: ListRowProps) {
+  const isNarrowLayout = useIsNarrowLayout();
   const content = (
     <>
       {leading}
@@ -59,7 +66,11 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isNarrowLayout && badge && (
+          <View style={styles.stackedBadge}>{badge}</View>
+        )}
       </View>
+      {!isNarrowLayout && badge}
       {trailing}
     </>
   );
@@ -91,5 +102,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, maxWidth: '100%' },
+  stackedBadge: { marginTop: spacing.xs },
 });

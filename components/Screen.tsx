@@ -54,6 +54,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isNarrowLayout = useIsNarrowLayout();
 
   const isScrollable = layout === 'scroll' || layout === 'form';
@@ -71,9 +72,20 @@ export function Screen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <BackgroundGradient />
-      {header}
+      {header && (
+        <View style={[styles.header, isScrolled && styles.dividedHeader]}>
+          {header}
+        </View>
+      )}
       {layout === 'scroll' && (
-        <ScrollView ref={scrollRef} contentContainerStyle={paddedStyle}>
+        <ScrollView
+          ref={scrollRef}
+          onScroll={event =>
+            setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)
+          }
+          scrollEventThrottle={16}
+          contentContainerStyle={paddedStyle}
+        >
           {children}
           {scrollingFooter}
         </ScrollView>
@@ -119,6 +131,11 @@ export function Screen({
 const createStyles = (colors: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.page },
+    header: {
+      borderBottomWidth: StyleSheet.hairlineWidth,
+      borderColor: 'transparent',
+    },
+    dividedHeader: { borderColor: colors.strongTrack },
     filling: { flex: 1 },
     content: {
       flexGrow: 1,
@@ -126,7 +143,11 @@ const createStyles = (colors: Palette) =>
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.sm,
     },
-    scrollingFooter: { gap: spacing.sm, marginTop: 'auto' },
+    scrollingFooter: {
+      alignSelf: 'stretch',
+      gap: spacing.sm,
+      marginTop: 'auto',
+    },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.lg,

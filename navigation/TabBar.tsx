@@ -72,7 +72,6 @@ const createStyles = (colors: Palette) =>
       right: 0,
       bottom: 0,
       paddingHorizontal: spacing.xl,
-      pointerEvents: 'box-none',
     },
     backdrop: { top: -spacing.lg, bottom: 0 },
     pill: {

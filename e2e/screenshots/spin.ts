@@ -14,6 +14,16 @@ async function spinWheel(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Spin', exact: true }).click();
 }
 
+/** Gives every frame the same timestamp until the next page load, so all variants show one instant. */
+function freezeAnimations(page: Page): Promise<void> {
+  return page.evaluate(() => {
+    const timestamp = performance.now();
+    const requestFrame = window.requestAnimationFrame;
+    window.requestAnimationFrame = callback =>
+      requestFrame(() => callback(timestamp));
+  });
+}
+
 defineScreenshot('spin/wheel', {
   account: createSeedAccount(),
   steps: ({ page }) => openWheel(page),
@@ -22,7 +32,11 @@ defineScreenshot('spin/wheel', {
 defineScreenshot('spin/spinning', {
   account: createSeedAccount(),
   isAnimated: true,
-  steps: ({ page }) => spinWheel(page),
+  steps: async ({ page }) => {
+    await spinWheel(page);
+    await page.waitForTimeout(500);
+    await freezeAnimations(page);
+  },
 });
 
 defineScreenshot('spin/revealed', {

@@ -10,6 +10,7 @@ import { findChallenge } from 'content/catalogue';
 import { calculateOverallScore } from 'domain/scores';
 import type { Session } from 'domain/session';
 import { useAccountState } from 'hooks/useAccount';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import {
   formatChallengeTitle,
   formatDuration,
@@ -31,6 +32,7 @@ export function SessionRow({
   onDelete,
 }: SessionRowProps) {
   const { t } = useTranslation('history');
+  const isNarrowLayout = useIsNarrowLayout();
   const today = useAccountState(state => state.today);
   const phase = useAccountState(state => selectSessionPhase(state, session));
   const { challengeId, date, durationSec, fillerTotal, scores } = session;
@@ -45,15 +47,17 @@ export function SessionRow({
 
   return (
     <ListRow
-      leading={scenario && <IconTile icon={SCENARIO_ICONS[scenario]} />}
+      leading={
+        !isNarrowLayout &&
+        scenario && <IconTile icon={SCENARIO_ICONS[scenario]} />
+      }
       title={formatChallengeTitle(challengeId)}
       subtitle={subtitleParts.filter(Boolean).join(' · ')}
       trailing={
-        phase === 'scored' ? (
-          scores && (
-            <ScoreRing score={calculateOverallScore(scores)} size={44} />
-          )
-        ) : (
+        scores && <ScoreRing score={calculateOverallScore(scores)} size={44} />
+      }
+      badge={
+        phase !== 'scored' && (
           <Chip
             icon={phase === 'offline' ? CloudOff : undefined}
             tone={

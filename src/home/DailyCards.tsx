@@ -44,6 +44,8 @@ export function DailyCards() {
               : 'title'
           }
           weight="bold"
+          numberOfLines={1}
+          adjustsFontSizeToFit
         >
           {word}
         </Text>
@@ -74,6 +76,6 @@ const styles = StyleSheet.create({
   cards: { gap: spacing.md },
   columns: { flexDirection: 'row' },
   card: { gap: spacing.xs },
-  wordColumn: { width: '43%' },
+  wordColumn: { width: '45%' },
   insightColumn: { flex: 1 },
 });

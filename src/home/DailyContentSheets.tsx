@@ -42,7 +42,12 @@ export function DailyContentSheets({
         {...sheetProps}
       >
         <Panel>
-          <Text variant="display" tone="onPrimary">
+          <Text
+            variant="display"
+            tone="onPrimary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {word}
           </Text>
           <Text variant="bodyLarge" tone="onPrimary">

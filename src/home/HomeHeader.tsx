@@ -1,9 +1,8 @@
 import Flame from 'lucide-react-native/icons/flame';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Chip } from 'components/Chip';
-import { Row } from 'components/Row';
+import { SplitRow } from 'components/SplitRow';
 import { Text } from 'components/Text';
 import { MS_PER_MINUTE, type TimeOfDay } from 'domain/calendar';
 import { toWallClock } from 'domain/timeZone';
@@ -27,26 +26,23 @@ export function HomeHeader() {
   const { time } = toWallClock(useNow(MS_PER_MINUTE), device.getTimeZone());
 
   return (
-    <Row>
-      <View style={styles.titles}>
-        <Text variant="caption" tone="secondary">
-          {formatDate(today, 'full')}
-        </Text>
-        <Text role="heading" variant="display">
-          {t(`greeting.${getDayPeriod(time)}`)}
-        </Text>
-      </View>
-      <Chip
-        isLarge
-        icon={Flame}
-        tone={streakLength > 0 ? 'warning' : 'card'}
-        label={String(streakLength)}
-        aria-label={t('streakLabel', { count: streakLength })}
-      />
-    </Row>
+    <SplitRow
+      trailing={
+        <Chip
+          isLarge
+          icon={Flame}
+          tone={streakLength > 0 ? 'warning' : 'card'}
+          label={String(streakLength)}
+          aria-label={t('streakLabel', { count: streakLength })}
+        />
+      }
+    >
+      <Text variant="caption" tone="secondary">
+        {formatDate(today, 'full')}
+      </Text>
+      <Text role="heading" variant="display">
+        {t(`greeting.${getDayPeriod(time)}`)}
+      </Text>
+    </SplitRow>
   );
 }
-
-const styles = StyleSheet.create({
-  titles: { flex: 1 },
-});

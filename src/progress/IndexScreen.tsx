@@ -28,7 +28,7 @@ export function IndexScreen() {
         <>
           <OverviewCard snapshot={snapshot} />
           <TrendsCard />
-          <SkillList />
+          <SkillList scores={snapshot.scores} />
           <Text variant="caption" tone="secondary" style={styles.note}>
             {t('baselineNote', { score: BASELINE_MEAN })}
           </Text>

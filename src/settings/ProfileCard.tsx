@@ -6,10 +6,12 @@ import { ListGroup } from 'components/ListGroup';
 import { ListRow } from 'components/ListRow';
 import { ProBadge } from 'components/ProBadge';
 import { useAccountState } from 'hooks/useAccount';
+import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
 import { useIsPro } from 'hooks/useIsPro';
 
 export function ProfileCard() {
   const { t } = useTranslation('settings');
+  const isNarrowLayout = useIsNarrowLayout();
   const isPro = useIsPro();
   const email = useAccountState(state => state.user.email);
   const count = useAccountState(state => state.streak.longest);
@@ -17,10 +19,12 @@ export function ProfileCard() {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon={UserIcon} tone="primary" isRound />}
+        leading={
+          !isNarrowLayout && <IconTile icon={UserIcon} tone="primary" isRound />
+        }
         title={email}
         subtitle={t('longestStreak', { count })}
-        trailing={isPro && <ProBadge />}
+        badge={isPro && <ProBadge />}
       />
     </ListGroup>
   );

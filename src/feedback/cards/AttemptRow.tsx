@@ -6,6 +6,7 @@ import { ChangeChip } from 'components/ChangeChip';
 import { Chip } from 'components/Chip';
 import { Icon } from 'components/Icon';
 import { Row } from 'components/Row';
+import { SplitRow } from 'components/SplitRow';
 import { Text } from 'components/Text';
 import { formatSignedChange } from 'i18n/format';
 
@@ -26,13 +27,8 @@ export function AttemptRow({
   const { t } = useTranslation('feedback');
   const change = Math.round((current - first) * 10) / 10;
 
-  return (
-    <Row
-      accessible
-      aria-label={t('attempts.rowLabel', { name, first, current })}
-      gap="xs"
-    >
-      <Text style={styles.name}>{name}</Text>
+  const values = (
+    <Row gap="xs">
       <Text tone="secondary">{first}</Text>
       <Icon icon={ArrowRight} size={14} tone="secondary" />
       <Text weight="semibold" style={styles.current}>
@@ -50,10 +46,19 @@ export function AttemptRow({
       </View>
     </Row>
   );
+
+  return (
+    <SplitRow
+      accessible
+      aria-label={t('attempts.rowLabel', { name, first, current })}
+      trailing={values}
+    >
+      <Text>{name}</Text>
+    </SplitRow>
+  );
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
   current: { minWidth: 30 },
   change: { minWidth: 52, alignItems: 'flex-end' },
 });

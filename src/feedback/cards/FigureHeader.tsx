@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Row } from 'components/Row';
 import { SectionLabel } from 'components/SectionLabel';
+import { SplitRow } from 'components/SplitRow';
 import { Text } from 'components/Text';
 
 interface FigureHeaderProps {
@@ -19,25 +20,21 @@ export function FigureHeader({
   trailing,
 }: FigureHeaderProps) {
   return (
-    <Row>
-      <View style={styles.texts}>
-        <SectionLabel>{title}</SectionLabel>
-        <Row
-          accessible
-          aria-label={`${value} ${unit}`}
-          canWrap
-          style={styles.figure}
-        >
-          <Text variant="figure">{value}</Text>
-          <Text tone="secondary">{unit}</Text>
-        </Row>
-      </View>
-      {trailing}
-    </Row>
+    <SplitRow trailing={trailing}>
+      <SectionLabel>{title}</SectionLabel>
+      <Row
+        accessible
+        aria-label={`${value} ${unit}`}
+        canWrap
+        style={styles.figure}
+      >
+        <Text variant="figure">{value}</Text>
+        <Text tone="secondary">{unit}</Text>
+      </Row>
+    </SplitRow>
   );
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1, gap: 2 },
-  figure: { alignItems: 'baseline', rowGap: 0 },
+  figure: { alignItems: 'baseline', rowGap: 0, marginTop: 2 },
 });

@@ -34,7 +34,7 @@ export function SessionActions({
         leading={<IconTile icon={Play} tone="solid" isRound isFilled />}
         title={t('replay.title')}
         subtitle={t(`replay.${canReplay ? replayHint : 'lockedHint'}`)}
-        trailing={canReplay ? undefined : <ProBadge isLocked />}
+        badge={!canReplay && <ProBadge isLocked />}
         onPress={() => openReplay()}
       />
       {isToday && (
@@ -42,7 +42,7 @@ export function SessionActions({
           leading={<IconTile icon={RotateCcw} tone="primary" isRound />}
           title={t('tryAgain.title')}
           subtitle={t('tryAgain.body')}
-          trailing={isPro ? undefined : <ProBadge isLocked />}
+          badge={!isPro && <ProBadge isLocked />}
           onPress={() => startRecording({ date, challengeId })}
         />
       )}

@@ -38,6 +38,7 @@ module.exports = {
         '@react-native[^/]*',
         'react-native[^/]*',
         '@react-navigation',
+        '@?firebase',
         '@sentry',
         'standard-navigation',
         '@ui-kitten',

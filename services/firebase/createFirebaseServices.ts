@@ -19,6 +19,14 @@ export interface FirebaseServicesOptions {
 
 export type FirebaseServices = Pick<AppServices, 'api' | 'auth' | 'mediaStore'>;
 
+/**
+ * The SDK takes any value that `new URL` accepts for a domain, and React Native's `URL` accepts
+ * a region name. With a region, or the default one, every request would have an empty host.
+ */
+function getFunctionsOrigin({ options }: FirebaseApp): string {
+  return `https://us-central1-${options.projectId}.cloudfunctions.net`;
+}
+
 export function createFirebaseServices({
   app,
   persistence,
@@ -32,7 +40,7 @@ export function createFirebaseServices({
       if (!sdk) {
         sdk = {
           auth: initializeAuth(app, { persistence }),
-          functions: getFunctions(app),
+          functions: getFunctions(app, getFunctionsOrigin(app)),
         };
         configureSdk?.(sdk);
       }

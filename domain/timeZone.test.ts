@@ -37,6 +37,17 @@ it.each([
   );
 });
 
+it('reads the hour 24 of Hermes on Android as the first hour of the day', () => {
+  jest
+    .spyOn(Intl.DateTimeFormat.prototype, 'format', 'get')
+    .mockReturnValueOnce(() => '01/14/2027, 24:30');
+
+  expect(toWallClock(Date.parse('2027-01-14T00:30:00Z'), 'UTC')).toEqual({
+    date: '2027-01-14',
+    time: '00:30',
+  });
+});
+
 it('rejects an unknown time zone', () => {
   expect(timeZoneSchema.safeParse('Mars/Olympus').success).toBe(false);
 });

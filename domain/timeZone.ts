@@ -53,7 +53,9 @@ export function toWallClock(
   const [month, day, year, hour, minute] = getFormatter(timeZone)
     .format(instant)
     .split(/\D+/);
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes on Android formats `h23` with the hours 1 to 24.
+  const time = `${hour === '24' ? '00' : hour}:${minute}`;
+  return { date: `${year}-${month}-${day}`, time };
 }
 
 export function toCalendarDate(

@@ -1,7 +1,12 @@
+import { Platform } from 'react-native';
+import { getFreeDiskStorage } from 'react-native-device-info';
 import RNFS from 'react-native-fs';
 
 import { createFileSystem } from './createFileSystem';
 
+jest.mock('react-native-device-info', () => ({
+  getFreeDiskStorage: jest.fn(),
+}));
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/documents',
   exists: jest.fn(),
@@ -76,6 +81,7 @@ it('returns no URI for a missing file', async () => {
 });
 
 it('returns the free bytes of the internal storage', async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   RNFS.getFSInfo.mockResolvedValue({
     totalSpace: 900,
     freeSpace: 300,
@@ -84,3 +90,17 @@ it('returns the free bytes of the internal storage', async () => {
 
   expect(await fileSystem.getFreeBytes()).toBe(300);
 });
+
+it.each([
+  ['reserved blocks', 133, 5],
+  ['the system partition', 5, 305],
+])(
+  'does not count %s as free on Android',
+  async (_description, freeSpace, freeDiskStorage) => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    RNFS.getFSInfo.mockResolvedValue({ freeSpace });
+    getFreeDiskStorage.mockResolvedValue(freeDiskStorage);
+
+    expect(await fileSystem.getFreeBytes()).toBe(5);
+  },
+);

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+import { getFreeDiskStorage } from 'react-native-device-info';
 import RNFS from 'react-native-fs';
 
 import type { FileSystem } from './FileSystem';
@@ -35,7 +37,11 @@ export function createFileSystem(): FileSystem {
 
     async getFreeBytes() {
       const { freeSpace } = await RNFS.getFSInfo();
-      return freeSpace;
+      // On Android both values are upper bounds: `freeSpace` includes the blocks that are
+      // reserved for the system, and `getFreeDiskStorage` includes the system partition.
+      return Platform.OS === 'android'
+        ? Math.min(freeSpace, await getFreeDiskStorage())
+        : freeSpace;
     },
   };
 }

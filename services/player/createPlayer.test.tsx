@@ -1,9 +1,11 @@
 import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { createPlayer } from './createPlayer';
 
 jest.mock('react-native-video', () => 'Video');
+jest.useFakeTimers();
 
 const { PlayerView } = createPlayer();
 
@@ -106,6 +108,56 @@ it('reports the loss of audio focus, but not its gain, as an interruption', () =
 
   video.onAudioFocusChanged({ hasAudioFocus: false });
   expect(props.onInterruption).toHaveBeenCalledTimes(1);
+});
+
+describe('a native pause', () => {
+  const PAUSE_EVENT = { isPlaying: false, isSeeking: false };
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('is an interruption during playback on iOS', () => {
+    const { props, video } = renderPlayer({ isPlaying: true });
+
+    video.onPlaybackStateChanged(PAUSE_EVENT);
+
+    expect(props.onInterruption).toHaveBeenCalledTimes(1);
+  });
+
+  it('is ignored when the caller requested it', () => {
+    const { props, video } = renderPlayer({ isPlaying: false });
+
+    video.onPlaybackStateChanged(PAUSE_EVENT);
+
+    expect(props.onInterruption).not.toHaveBeenCalled();
+  });
+
+  it('is ignored when a seek causes it', () => {
+    const { props, video } = renderPlayer({ isPlaying: true });
+
+    props.ref.current.seekTo(30);
+    video.onPlaybackStateChanged(PAUSE_EVENT);
+
+    expect(props.onInterruption).not.toHaveBeenCalled();
+  });
+
+  it('is an interruption 500 ms after a seek', () => {
+    const { props, video } = renderPlayer({ isPlaying: true });
+
+    props.ref.current.seekTo(30);
+    jest.advanceTimersByTime(500);
+    video.onPlaybackStateChanged(PAUSE_EVENT);
+
+    expect(props.onInterruption).toHaveBeenCalledTimes(1);
+  });
+
+  it('is ignored on Android, where buffering causes it', () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const { props, video } = renderPlayer({ isPlaying: true });
+
+    video.onPlaybackStateChanged(PAUSE_EVENT);
+
+    expect(props.onInterruption).not.toHaveBeenCalled();
+  });
 });
 
 it.each([

@@ -1,6 +1,7 @@
 import { useImperativeHandle, useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Video, {
+  type OnPlaybackStateChangedData,
   type OnVideoErrorData,
   type VideoRef,
 } from 'react-native-video';
@@ -8,6 +9,8 @@ import Video, {
 import type { Player, PlayerViewProps } from './Player';
 
 const PROGRESS_INTERVAL_MS = 100;
+/** On iOS the library pauses to seek, and resets `isSeeking` before the seek completes. */
+const SEEK_PAUSE_WINDOW_MS = 500;
 
 /** Keeps only the code, because the native description can contain a signed URL. */
 function toPlaybackError({ error }: OnVideoErrorData): Error {
@@ -28,13 +31,28 @@ function PlayerView({
   onError,
 }: PlayerViewProps) {
   const videoRef = useRef<VideoRef>(null);
+  const lastSeekAt = useRef(0);
   const source = useMemo(() => ({ uri }), [uri]);
 
   useImperativeHandle(
     ref,
-    () => ({ seekTo: positionSec => videoRef.current?.seek(positionSec) }),
+    () => ({
+      seekTo(positionSec) {
+        lastSeekAt.current = Date.now();
+        videoRef.current?.seek(positionSec);
+      },
+    }),
     [],
   );
+
+  /** iOS reports a call or disconnected headphones only as a pause. Android's pause includes buffering. */
+  function handleStateChange(state: OnPlaybackStateChangedData): void {
+    const isSeeking =
+      state.isSeeking || Date.now() - lastSeekAt.current < SEEK_PAUSE_WINDOW_MS;
+    if (Platform.OS === 'ios' && isPlaying && !state.isPlaying && !isSeeking) {
+      onInterruption();
+    }
+  }
 
   return (
     <Video
@@ -49,6 +67,7 @@ function PlayerView({
       onLoad={() => onLoad()}
       onProgress={({ currentTime }) => onProgress(currentTime)}
       onEnd={() => onEnd()}
+      onPlaybackStateChanged={handleStateChange}
       onAudioBecomingNoisy={() => onInterruption()}
       onAudioFocusChanged={({ hasAudioFocus }) => {
         if (!hasAudioFocus) {

@@ -110,6 +110,15 @@ describe('permissions', () => {
     expect(screen.getByText('Spoke needs your microphone')).toBeOnTheScreen();
   });
 
+  it('prompts again when Android reports a dismissed prompt as denied', async () => {
+    await renderRecord({
+      configure: ({ permissions }) =>
+        jest.spyOn(permissions, 'getStatus').mockResolvedValueOnce('denied'),
+    });
+
+    expect(getStartButton()).toBeEnabled();
+  });
+
   it('neither mounts the camera nor starts while a prompt is open', async () => {
     const { services } = await renderRecord({
       configure: ({ permissions }) =>

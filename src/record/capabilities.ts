@@ -31,11 +31,10 @@ export async function loadCapabilities(
   async function resolvePermission(
     name: PermissionName,
   ): Promise<PermissionStatus> {
-    const status = await permissions.getStatus(name);
-    if (status !== 'undetermined') {
-      return status;
+    if ((await permissions.getStatus(name)) === 'granted') {
+      return 'granted';
     }
-    // Android reports a first refusal as `undetermined`.
+    // Android reports a first refusal as `undetermined`, and a dismissed prompt as `denied`.
     if (promptedNames.has(name)) {
       return 'denied';
     }

@@ -89,7 +89,12 @@ export function AccountNavigator({ onReady }: { onReady: () => void }) {
               component={FeedbackScreen}
               options={SLIDE_UP_OPTIONS}
             />
-            <Stack.Screen name="Replay" component={ReplayScreen} />
+            <Stack.Screen
+              name="Replay"
+              component={ReplayScreen}
+              // From iOS 26, a drag along the seek bar would otherwise go back.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen name="Privacy" component={PrivacyScreen} />
             <Stack.Screen
               name="ReminderSettings"

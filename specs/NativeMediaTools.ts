@@ -11,7 +11,10 @@ export interface Spec extends TurboModule {
   /** Rejects when the file is missing, is not finalised or has no audio track. */
   readDurationSec(path: string): Promise<number>;
 
-  /** Enables `onAudioInterruption`. On Android it takes the audio focus, which pauses other apps' playback. */
+  /**
+   * Enables `onAudioInterruption`. On Android it takes the audio focus, which pauses other apps'
+   * playback. On iOS it holds a background task, so a backgrounded recording is finalised.
+   */
   startInterruptionMonitor(): void;
   stopInterruptionMonitor(): void;
   /** A call, an alarm or another app took the audio session (iOS) or the audio focus (Android). */

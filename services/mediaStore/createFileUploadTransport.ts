@@ -3,7 +3,10 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import { resolveRecordingPath } from '../fileSystem/resolveRecordingPath';
 import type { UploadTransport } from './UploadTransport';
 
-/** Native code reads the file, so its content never passes through JavaScript. */
+/**
+ * The content never passes through JavaScript. Android streams the file; iOS holds it in native
+ * memory (34 MB for the longest video), because the library streams only a chunked body there.
+ */
 export function createFileUploadTransport(): UploadTransport {
   return async ({ url, headers, file, onProgress, signal }) => {
     const path = resolveRecordingPath(file.path);

@@ -1,22 +1,26 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mic from 'lucide-react-native/icons/mic';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from 'components/Banner';
 import { useAccountState } from 'hooks/useAccount';
-import { formatDuration } from 'i18n/format';
-import { useStartRecording } from 'src/record/useStartRecording';
+import { formatChallengeTitle, formatDuration } from 'i18n/format';
+import { useAppNavigation } from 'navigation/useAppNavigation';
 import { selectIsTodayCompleted } from 'store/selectors';
 
-/** Shows the most important of: a kept draft, no connection, a lost streak. */
+import { useLateResult } from './useLateResult';
+
+/** Shows the most important of: a kept draft, no connection, a late result, a lost streak. */
 export function HomeNotice() {
   const { t } = useTranslation('home');
-  const startRecording = useStartRecording();
+  const navigation = useAppNavigation();
   const draft = useAccountState(state => state.draft);
   const isOnline = useAccountState(state => state.isOnline);
   const streak = useAccountState(state => state.streak);
   const isRecorded = useAccountState(selectIsTodayCompleted);
+  const lateResult = useLateResult();
 
   if (draft?.durationSec) {
     const { date, challengeId, replacedSessionId } = draft;
@@ -27,8 +31,9 @@ export function HomeNotice() {
         body={t('draft.body', { duration: formatDuration(draft.durationSec) })}
         action={{
           label: t('draft.action'),
+          // No Paywall precedes Record here, because only Record can discard the draft.
           onPress: () =>
-            startRecording({
+            navigation.navigate('Record', {
               date,
               challengeId,
               replacedSessionId: replacedSessionId ?? undefined,
@@ -44,6 +49,23 @@ export function HomeNotice() {
         tone="card"
         title={t('offline.title')}
         body={t(isRecorded ? 'offline.recordedBody' : 'offline.body')}
+      />
+    );
+  }
+  if (lateResult) {
+    const { id: sessionId, challengeId, status } = lateResult;
+    const outcome = status === 'scored' ? 'scored' : 'failed';
+    return (
+      <Banner
+        icon={outcome === 'scored' ? Sparkles : Mic}
+        title={t(`lateResult.${outcome}.title`)}
+        body={t(`lateResult.${outcome}.body`, {
+          title: formatChallengeTitle(challengeId),
+        })}
+        action={{
+          label: t(`lateResult.${outcome}.action`),
+          onPress: () => navigation.navigate('Feedback', { sessionId }),
+        }}
       />
     );
   }

@@ -138,3 +138,45 @@ it("stops offering the spin in the offline notice once today's answer is recorde
   await act(async () => services.connectivity.setOnline(false));
   expect(screen.getByText(/^Today already counts/)).toBeVisible();
 });
+
+describe("yesterday's session", () => {
+  const date = '2027-01-13';
+
+  it('is offered when it was queued and is scored today', async () => {
+    const { user } = await renderHome({
+      sessions: [createQueuedSession({ date })],
+    });
+    await user.press(
+      await screen.findByRole('button', { name: 'Read my feedback' }),
+    );
+    expect(await screen.findByText('Filler words')).toBeVisible();
+  });
+
+  it('is reported when it is rejected today', async () => {
+    const receivedAt = Date.parse('2027-01-14T09:00:00Z');
+    await renderHome({
+      sessions: [createFailedSession('no_speech', { date, receivedAt })],
+    });
+    expect(
+      screen.getByText("We couldn't score “Your best mistake”."),
+    ).toBeVisible();
+  });
+
+  it('has no notice when it was scored yesterday', async () => {
+    await renderHome({ sessions: [createScoredSession({ date })] });
+    expect(screen.queryByText('Your feedback is ready')).toBeNull();
+  });
+});
+
+it('mentions the queued sessions beside the locked index', async () => {
+  const services = createFakeServices();
+  services.connectivity.setOnline(false);
+  const sessions = [
+    createQueuedSession({ date: '2027-01-13' }),
+    createQueuedSession(),
+  ];
+  await renderHome({ sessions }, services);
+  expect(
+    screen.getByText('2 saved answers are waiting to be scored.'),
+  ).toBeVisible();
+});

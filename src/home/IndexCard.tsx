@@ -16,6 +16,7 @@ import {
 } from 'domain/speakingIndex';
 import { useAccountState } from 'hooks/useAccount';
 import { useAppNavigation } from 'navigation/useAppNavigation';
+import { PendingSessionsNote } from 'src/progress/PendingSessionsNote';
 import { selectBiggestOpportunity } from 'store/selectors';
 
 import { IndexSummary } from './IndexSummary';
@@ -45,6 +46,7 @@ export function IndexCard() {
             completedCount={speakingIndex.countedSessionCount}
             totalCount={SESSIONS_TO_UNLOCK_INDEX}
           />
+          <PendingSessionsNote />
         </>
       )}
       {opportunity && (

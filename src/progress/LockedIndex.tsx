@@ -15,6 +15,7 @@ import {
 import { useAccountState } from 'hooks/useAccount';
 import { useAppNavigation } from 'navigation/useAppNavigation';
 
+import { PendingSessionsNote } from './PendingSessionsNote';
 import { RadarChart } from './RadarChart';
 
 /** On a shorter screen the chart would push the button behind the tab bar. */
@@ -48,6 +49,7 @@ export function LockedIndex() {
           totalCount={SESSIONS_TO_UNLOCK_INDEX}
           style={styles.progress}
         />
+        <PendingSessionsNote align="center" />
       </Card>
       {draw?.completed ? (
         <Text tone="secondary" align="center">

@@ -25,8 +25,8 @@ async function openHistory(sessions) {
   return app;
 }
 
-async function openDeleteConfirmation() {
-  const app = await openHistory([createScoredSession()]);
+async function openDeleteConfirmation(session = createScoredSession()) {
+  const app = await openHistory([session]);
   fireEvent(getRow(), 'accessibilityAction', {
     nativeEvent: { actionName: 'delete' },
   });
@@ -86,6 +86,23 @@ it('opens the feedback of a row', async () => {
   const { user } = await openHistory([createScoredSession()]);
   await user.press(getRow());
   expect(await screen.findByText('Filler words')).toBeVisible();
+});
+
+it.each([
+  [
+    'an earlier scored session',
+    createScoredSession({ date: '2027-01-13' }),
+    /your index will update/,
+  ],
+  [
+    "today's scored session on the free plan",
+    createScoredSession(),
+    /won't score another answer until tomorrow/,
+  ],
+  ['a queued session', createQueuedSession(), /it won't be scored/],
+])('states the effect of deleting %s', async (_, session, expectedText) => {
+  await openDeleteConfirmation(session);
+  expect(screen.getByText(expectedText)).toBeVisible();
 });
 
 it('removes a session after the confirmation', async () => {

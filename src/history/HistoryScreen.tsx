@@ -19,7 +19,7 @@ export function HistoryScreen() {
   const paddingBottom = useBottomInset();
   const sessions = useAccountState(selectSessionsNewestFirst);
   const {
-    title,
+    confirmationBody,
     isConfirming,
     requestDeletion,
     confirmDeletion,
@@ -50,7 +50,7 @@ export function HistoryScreen() {
         isDestructive
         isVisible={isConfirming}
         title={t('delete.title')}
-        body={t('delete.body', { title })}
+        body={confirmationBody}
         confirmLabel={t('delete.confirm')}
         cancelLabel={t('delete.cancel')}
         onConfirm={confirmDeletion}

@@ -10,6 +10,7 @@ import {
   compareSessions,
   isPendingSession,
   isRejectionReason,
+  isScoredSession,
   isUnscoredReason,
   type Session,
 } from 'domain/session';
@@ -41,6 +42,14 @@ export function selectSessionsOfDate(
   return sessions
     .slice(0, olderIndex < 0 ? undefined : olderIndex)
     .filter(session => session.date === date);
+}
+
+/** Returns the earliest scored session of `date`. */
+export function selectCountedSession(
+  state: Pick<AccountState, 'sessions'>,
+  date: CalendarDate,
+): Session | undefined {
+  return selectSessionsOfDate(state, date).filter(isScoredSession).at(-1);
 }
 
 /** What a screen shows for a session. */

@@ -26,13 +26,19 @@ export function FeedbackDetails({
 }) {
   const { t } = useTranslation('feedback');
   const { openReplay } = useOpenReplay(session);
+  // The decoded `feedback.durationSec` can fall into another second than the recorder's, which every screen shows.
+  const { durationSec } = session;
 
   return (
     <>
       <AttemptComparisonCard session={session} feedback={feedback} />
       <TipPanel tip={feedback.tip} onPlay={openReplay} />
-      <PaceCard feedback={feedback} />
-      <FillerCard feedback={feedback} onPlay={openReplay} />
+      <PaceCard feedback={feedback} durationSec={durationSec} />
+      <FillerCard
+        feedback={feedback}
+        durationSec={durationSec}
+        onPlay={openReplay}
+      />
       <ConfidenceCard feedback={feedback} />
       <StructureCard structure={feedback.structure} />
       <StrongestLinesCard feedback={feedback} onPlay={openReplay} />

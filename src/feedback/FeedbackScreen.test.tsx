@@ -91,6 +91,15 @@ describe('after a failure', () => {
     expect(await screen.findByText('Filler words')).toBeVisible();
   });
 
+  it('offers no retake after the response of the analysis is lost', async () => {
+    const services = createFakeServices();
+    services.api.syncAccount.fail();
+    services.api.analyseSession.dropResponses();
+    await openFeedback({ sessions: [createQueuedSession()] }, services);
+    await screen.findByText('Will analyse when online');
+    expect(screen.queryByRole('button', { name: 'Retake' })).toBeNull();
+  });
+
   it('opens Record for a retake', async () => {
     const { user } = await openFeedback({
       sessions: [createFailedSession('no_speech')],
@@ -105,7 +114,14 @@ describe('after a failure', () => {
 describe('with a score', () => {
   it('shows the five scores', async () => {
     await openScoredFeedback();
-    expect(screen.getAllByLabelText(/^\w+: \d+ out of 100$/)).toHaveLength(5);
+    expect(screen.getAllByLabelText(/^\w+: \d+ out of 100/)).toHaveLength(5);
+  });
+
+  it('names the lowest score for a screen reader', async () => {
+    await openScoredFeedback();
+    expect(
+      screen.getByLabelText('Presence: 61 out of 100, your lowest'),
+    ).toBeVisible();
   });
 
   it('shows the pace with its band', async () => {
@@ -170,4 +186,25 @@ describe('with a score', () => {
       ),
     ).toBeVisible();
   });
+});
+
+it('shows the recorded duration throughout when the decoded audio is slightly shorter', async () => {
+  await openScoredFeedback({ durationSec: 93.98 });
+  expect(await screen.findByText('in 1:34')).toBeVisible();
+  expect(screen.queryByText(/1:33/)).toBeNull();
+});
+
+it("compares a first take with the previous day's first take, not with its practice", async () => {
+  const date = '2027-01-13';
+  const firstTake = createScoredSession({ date, scores: { pace: 80 } });
+  const practice = createScoredSession({
+    date,
+    id: 'practice',
+    createdAt: firstTake.createdAt + 1,
+  });
+  await openFeedback({
+    user: PRO_USER,
+    sessions: [firstTake, practice, session],
+  });
+  expect(screen.getByText('+4 on last time')).toBeVisible();
 });

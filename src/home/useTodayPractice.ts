@@ -1,10 +1,11 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import type { DailyDraw } from 'domain/draw';
-import { isScoredSession, type Session } from 'domain/session';
+import type { Session } from 'domain/session';
 import { useAccountState } from 'hooks/useAccount';
 import type { AccountState } from 'store/AccountState';
 import {
+  selectCountedSession,
   selectSessionPhase,
   selectSessionsOfDate,
   type SessionPhase,
@@ -20,8 +21,9 @@ export interface TodayPractice {
 
 function selectTodayPractice(state: AccountState): TodayPractice {
   const draw = state.draws[state.today];
-  const sessions = selectSessionsOfDate(state, state.today);
-  const session = sessions.filter(isScoredSession).at(-1) ?? sessions[0];
+  const session =
+    selectCountedSession(state, state.today) ??
+    selectSessionsOfDate(state, state.today)[0];
   if (session) {
     return { phase: selectSessionPhase(state, session), draw, session };
   }

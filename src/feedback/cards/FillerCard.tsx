@@ -17,14 +17,16 @@ import { FigureHeader } from './FigureHeader';
 
 export function FillerCard({
   feedback,
+  durationSec,
   onPlay,
 }: {
   feedback: Feedback;
+  durationSec: number;
   onPlay: (startSec: number) => void;
 }) {
   const { t } = useTranslation('feedback');
-  const { fillerTotal, fillers, fillerOccurrences, durationSec } = feedback;
-  const rate = calculateFillersPerMinute(fillerTotal, durationSec);
+  const { fillerTotal, fillers, fillerOccurrences } = feedback;
+  const rate = calculateFillersPerMinute(fillerTotal, feedback.durationSec);
 
   function renderChip({ word, count }: Feedback['fillers'][number]) {
     const firstOccurrence = fillerOccurrences.find(

@@ -16,10 +16,24 @@ import {
 import { findLowestSkill } from 'domain/speakingIndex';
 import { useAccountState } from 'hooks/useAccount';
 import { useIsNarrowLayout } from 'hooks/useIsNarrowLayout';
-import { selectSessionsNewestFirst } from 'store/selectors';
+import type { AccountState } from 'store/AccountState';
+import {
+  selectCountedSession,
+  selectSessionsNewestFirst,
+} from 'store/selectors';
 
 import { SessionHeading } from '../SessionHeading';
 import { SkillScoreRow } from './SkillScoreRow';
+
+/** A date's first take is compared with the previous first take, never with rehearsed practice. */
+function selectPreviousSession(state: AccountState, session: ScoredSession) {
+  const previous = selectSessionsNewestFirst(state).find(
+    other => isScoredSession(other) && compareSessions(other, session) < 0,
+  );
+  return previous && previous.date < session.date
+    ? selectCountedSession(state, previous.date)
+    : previous;
+}
 
 export function ScoreCard({ session }: { session: ScoredSession }) {
   const { t } = useTranslation('feedback');
@@ -28,10 +42,7 @@ export function ScoreCard({ session }: { session: ScoredSession }) {
     ({ goal }) => goal && findLowestSkill(session.scores, goal.focusSkill),
   );
   const previousScores = useAccountState(
-    state =>
-      selectSessionsNewestFirst(state).find(
-        other => isScoredSession(other) && compareSessions(other, session) < 0,
-      )?.scores,
+    state => selectPreviousSession(state, session)?.scores,
   );
   const overallScore = calculateOverallScore(session.scores);
 

@@ -30,6 +30,7 @@ function getRemainingMs(status: StoreStatus, planId: PlanId): number {
 export function createFakeStoreAccount(auth: Auth, clock: Clock) {
   let status: StoreStatus = 'none';
   let purchase: Omit<FakePurchase, 'id'> | null = null;
+  let currentPlanId: PlanId = 'annual';
   let isFinished = false;
 
   // The server outlives this fake, so the id follows the uid: stable across reloads, distinct across tests.
@@ -38,26 +39,32 @@ export function createFakeStoreAccount(auth: Auth, clock: Clock) {
     purchaseId = `fake-${uid}`;
   });
 
+  function startPeriod(
+    nextStatus: StoreStatus,
+    planId: PlanId,
+    accountToken: string | null,
+  ): void {
+    const now = clock.now();
+    status = nextStatus;
+    currentPlanId = planId;
+    isFinished = false;
+    purchase = {
+      // The server keeps the latest period, and the clock of a test does not advance.
+      startedAt: Math.max(now, (purchase?.startedAt ?? 0) + 1),
+      expiresAt: now + getRemainingMs(status, planId),
+      isTrial: status === 'trial',
+      willRenew: status === 'trial' || status === 'active',
+      accountToken,
+    };
+  }
+
   return {
     getStatus: () => status,
-    startPeriod(
-      nextStatus: StoreStatus,
-      planId: PlanId,
-      accountToken: string | null,
-    ): void {
-      const now = clock.now();
-      status = nextStatus;
-      isFinished = false;
-      purchase = {
-        // The server keeps the latest period, and the clock of a test does not advance.
-        startedAt: Math.max(now, (purchase?.startedAt ?? 0) + 1),
-        expiresAt: now + getRemainingMs(status, planId),
-        isTrial: status === 'trial',
-        willRenew: status === 'trial' || status === 'active',
-        accountToken,
-      };
-    },
+    startPeriod,
     getTransactions(): StoreTransaction[] {
+      if (purchase?.willRenew && purchase.expiresAt <= clock.now()) {
+        startPeriod('active', currentPlanId, purchase.accountToken);
+      }
       if (purchase === null || status === 'none') {
         return [];
       }

@@ -13,13 +13,19 @@ import {
 } from './persistence/activeUid';
 import { selectHasPendingWork } from './selectors';
 
+interface CloseOptions {
+  shouldRemoveData: boolean;
+}
+
 /** Opens and closes accounts. At most one is open, and only that one does background work. */
 export interface AccountLifecycle {
   store: StoreApi<AppState>;
   openLastAccount(): Promise<void>;
   /** Opens the stored data of the user in `initialData`, or `initialData` when there is none. */
   openSignedInAccount(initialData: AccountData): Promise<void>;
-  closeAccount(options: { shouldRemoveData: boolean }): Promise<void>;
+  /** Throws when no account is open. */
+  getAccount(): OpenAccount;
+  closeAccount(account: OpenAccount, options: CloseOptions): Promise<void>;
   startBackgroundWork(): () => void;
 }
 
@@ -32,8 +38,11 @@ export function createAccountLifecycle(
   let isBackgroundWorkEnabled = false;
   let stopAccountWork: (() => void) | null = null;
 
-  function closeInBackground(shouldRemoveData: boolean): void {
-    closeAccount({ shouldRemoveData }).catch(error =>
+  function closeInBackground(
+    account: OpenAccount,
+    options: CloseOptions,
+  ): void {
+    closeAccount(account, options).catch(error =>
       crashReporter.captureError(error),
     );
   }
@@ -47,7 +56,9 @@ export function createAccountLifecycle(
       if (account === currentAccount && uid !== state.user.id) {
         // Auth does not tell a deleted account from a revoked credential, so data is
         // kept only when the server has no copy of it.
-        closeInBackground(!selectHasPendingWork(state));
+        closeInBackground(account, {
+          shouldRemoveData: !selectHasPendingWork(state),
+        });
       }
     });
     return () => {
@@ -68,11 +79,12 @@ export function createAccountLifecycle(
     storage: AccountStorage,
     data: AccountData,
   ): Promise<void> {
-    const account = await openAccount({
+    const account: OpenAccount = await openAccount({
       services,
       storage,
       data,
-      onAccountDeleted: () => closeInBackground(true),
+      onAccountDeleted: () =>
+        closeInBackground(account, { shouldRemoveData: true }),
     });
     currentAccount?.close();
     currentAccount = account;
@@ -80,33 +92,42 @@ export function createAccountLifecycle(
     restartAccountWork();
   }
 
-  async function closeAccount({
-    shouldRemoveData,
-  }: {
-    shouldRemoveData: boolean;
-  }): Promise<void> {
-    const account = currentAccount;
-    if (!account) {
-      return;
+  /** An `account` that is already closed only loses its data, because another can be open by now. */
+  async function closeAccount(
+    account: OpenAccount,
+    { shouldRemoveData }: CloseOptions,
+  ): Promise<void> {
+    const removeData = () =>
+      shouldRemoveData ? account.removeLocalData() : Promise.resolve();
+    if (account !== currentAccount) {
+      return removeData();
     }
     account.close();
     currentAccount = null;
     restartAccountWork();
-    try {
-      if (shouldRemoveData) {
-        await account.removeLocalData();
-      }
-      await removeActiveUid(keyValueStorage);
-      await auth.signOut();
-      await reminders.replaceSchedule([]);
-    } finally {
-      store.setState({ status: 'signed_out' }, true);
-    }
+
+    // A failed step, as on a full disk, must not skip the others.
+    const steps = [
+      // The next launch finishes an interrupted removal while the active uid is stored.
+      removeData().then(() => removeActiveUid(keyValueStorage)),
+      auth.signOut(),
+      reminders.replaceSchedule([]),
+    ];
+    await Promise.allSettled(steps);
+    store.setState({ status: 'signed_out' }, true);
+    await Promise.all(steps);
   }
 
   return {
     store,
     closeAccount,
+
+    getAccount() {
+      if (!currentAccount) {
+        throw new Error('An account must be open');
+      }
+      return currentAccount;
+    },
 
     async openLastAccount() {
       const uid = await loadActiveUid(keyValueStorage);

@@ -149,6 +149,17 @@ describe('when the credential is revoked', () => {
     expect(phone.app.store.getState()).toEqual({ status: 'signed_out' });
   });
 
+  it('keeps a consent withdrawal that is not sent', async () => {
+    const phone = await launchSignedInPhone();
+    await phone.setOnline(false);
+    await phone.actions.updateProfile({ aiConsentAt: null });
+    phone.services.auth.setUid(null);
+    await flushPromises();
+    await phone.setOnline(true);
+    await phone.signIn();
+    expect(phone.getState().user.aiConsentAt).toBeNull();
+  });
+
   it('keeps a recording that is not uploaded', async () => {
     const phone = await launchSignedInPhone();
     await phone.setOnline(false);
@@ -158,5 +169,50 @@ describe('when the credential is revoked', () => {
     await phone.setOnline(true);
     await phone.signIn();
     expect(phone.getSession(sessionId).status).toBe('scored');
+  });
+});
+
+describe('when storage fails during signOut', () => {
+  async function signOutWithFullDisk() {
+    const { app, services } = await launchSignedInPhone();
+    await services.reminders.replaceSchedule([{ id: 'reminder' }]);
+    services.keyValueStorage.setWriteError(new Error('Disk full'));
+    await expect(app.actions.signOut()).rejects.toThrow('Disk full');
+    return services;
+  }
+
+  it('removes the credential', async () => {
+    const { auth } = await signOutWithFullDisk();
+    expect(auth.getUid()).toBeNull();
+  });
+
+  it('cancels the reminders', async () => {
+    const { reminders } = await signOutWithFullDisk();
+    expect(reminders.getSchedule()).toEqual([]);
+  });
+});
+
+describe('when deleteAccount responds after another account signed in', () => {
+  async function switchAccountDuringDeletion() {
+    const phone = await launchSignedInPhone();
+    phone.services.api.deleteAccount.holdResponses();
+    const deletion = phone.app.actions.deleteAccount();
+    await phone.app.actions.signOut();
+    await phone.signIn('other@example.com');
+    phone.services.api.deleteAccount.restore();
+    await deletion;
+    return phone;
+  }
+
+  it('keeps the other account open', async () => {
+    const phone = await switchAccountDuringDeletion();
+    expect(phone.getState().user.email).toBe('other@example.com');
+  });
+
+  it('removes the local data of the deleted account', async () => {
+    const phone = await switchAccountDuringDeletion();
+    expect(
+      listLocalData(phone).filter(key => key.split('/').includes(DEFAULT_UID)),
+    ).toEqual([]);
   });
 });

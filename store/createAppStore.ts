@@ -1,5 +1,5 @@
 import type { VerifyCodeResponse } from 'domain/api';
-import { ApiError } from 'services/api/Api';
+import { isApiError } from 'services/api/Api';
 import type { AppServices } from 'services/AppServices';
 
 import { createAccountData } from './account/accountData';
@@ -49,15 +49,16 @@ export function createAppStore(services: AppServices): AppStore {
   }
 
   async function deleteAccount(): Promise<DeleteAccountResult> {
+    const account = lifecycle.getAccount();
     try {
       await api.call('deleteAccount', {});
     } catch (error) {
       // `account_deleted` means that an earlier call succeeded and its response was lost.
-      if (!(error instanceof ApiError && error.kind === 'account_deleted')) {
+      if (!isApiError(error, 'account_deleted')) {
         return UNREACHABLE;
       }
     }
-    await lifecycle.closeAccount({ shouldRemoveData: true });
+    await lifecycle.closeAccount(account, { shouldRemoveData: true });
     return { status: 'deleted' };
   }
 
@@ -69,7 +70,10 @@ export function createAppStore(services: AppServices): AppStore {
       requestCode: email =>
         api.call('requestCode', { email }).catch(() => UNREACHABLE),
       signIn,
-      signOut: () => lifecycle.closeAccount({ shouldRemoveData: false }),
+      signOut: async () =>
+        lifecycle.closeAccount(lifecycle.getAccount(), {
+          shouldRemoveData: false,
+        }),
       deleteAccount,
     },
   };

@@ -18,6 +18,10 @@ export class ApiError extends Error {
   }
 }
 
+export function isApiError(error: unknown, kind: ApiErrorKind): boolean {
+  return error instanceof ApiError && error.kind === kind;
+}
+
 export interface Api {
   /** Calls a Cloud Function as the signed-in user. Rejects with an ApiError. */
   call<Name extends CallableName>(

@@ -4,7 +4,7 @@ import type { CalendarDate } from 'domain/calendar';
 import { type DrawsByDate, resolvePracticeDate } from 'domain/draw';
 import { calculateStreak } from 'domain/streak';
 import { toCalendarDate } from 'domain/timeZone';
-import { ApiError } from 'services/api/Api';
+import { ApiError, isApiError } from 'services/api/Api';
 import type { AppServices } from 'services/AppServices';
 
 import type { AccountData, AccountState } from '../AccountState';
@@ -106,11 +106,7 @@ export function createAccountContext({
         assertOpen();
         return response;
       } catch (error) {
-        if (
-          !isClosed &&
-          error instanceof ApiError &&
-          error.kind === 'account_deleted'
-        ) {
+        if (!isClosed && isApiError(error, 'account_deleted')) {
           onAccountDeleted();
         }
         throw error;

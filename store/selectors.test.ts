@@ -84,3 +84,12 @@ it('counts only unfinished recordings as pending uploads', async () => {
   await phone.recordSession();
   expect(selectPendingUploadCount(phone.getState())).toBe(1);
 });
+
+it('does not count a recording whose file is lost as a pending upload', async () => {
+  const phone = await launchSignedInPhone();
+  await phone.setOnline(false);
+  await phone.recordSession();
+  phone.services.fileSystem.files.clear();
+  await phone.setOnline(true);
+  expect(selectPendingUploadCount(phone.getState())).toBe(0);
+});

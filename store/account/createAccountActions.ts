@@ -1,7 +1,5 @@
 import { createDraw } from 'domain/draw';
-import { isProActive } from 'domain/entitlement';
-import { isUnscoredReason } from 'domain/session';
-import { getSubscription, type Subscription } from 'domain/user';
+import { getSubscription } from 'domain/user';
 
 import type { AccountActions } from '../Account';
 import type { AccountState } from '../AccountState';
@@ -17,27 +15,10 @@ import {
   changeDraw,
   changeGoal,
   changeProfile,
+  changeUser,
   queueSessionDeletion,
   requeueSession,
 } from './stateChanges';
-
-/** An upgrade also queues the sessions that the free plan did not cover. */
-function changeSubscription(
-  state: AccountState,
-  subscription: Subscription,
-  now: number,
-): AccountState {
-  const next = {
-    ...state,
-    user: { ...state.user, ...getSubscription(subscription) },
-  };
-  if (isProActive(state.user, now) || !isProActive(subscription, now)) {
-    return next;
-  }
-  return Object.values(state.sessions)
-    .filter(({ failureReason }) => isUnscoredReason(failureReason))
-    .reduce((result, { id }) => requeueSession(result, id), next);
-}
 
 export function createAccountActions(
   context: AccountContext,
@@ -48,8 +29,12 @@ export function createAccountActions(
   async function commitChanges(
     getChanges: (state: AccountState) => Partial<AccountState>,
   ): Promise<void> {
-    await context.updateState(getChanges);
-    void backgroundWork.run();
+    try {
+      await context.updateState(getChanges);
+    } finally {
+      // On a full disk, a deletion must still free its files and a withdrawn consent stop the upload.
+      void backgroundWork.run();
+    }
   }
 
   return {
@@ -58,7 +43,11 @@ export function createAccountActions(
     saveGoal: goal => commitChanges(state => changeGoal(state, goal)),
     saveSubscription: subscription =>
       commitChanges(state =>
-        changeSubscription(state, subscription, services.clock.now()),
+        changeUser(
+          state,
+          { ...state.user, ...getSubscription(subscription) },
+          services.clock.now(),
+        ),
       ),
 
     async spinWheel(segments) {
@@ -90,16 +79,12 @@ export function createAccountActions(
     keepDraft: (draft, durationSec) =>
       commitChanges(() => ({ draft: { ...draft, durationSec } })),
     discardDraft: draft => commitChanges(state => removeDraft(state, draft)),
-    saveRecording: (draft, durationSec) =>
-      commitChanges(state => ({
-        ...convertDraftToSession(
-          state,
-          draft,
-          durationSec,
-          services.clock.now(),
-        ),
-        isServerUnreachable: false,
-      })),
+    async saveRecording(draft, durationSec) {
+      await context.updateState(state =>
+        convertDraftToSession(state, draft, durationSec, services.clock.now()),
+      );
+      void backgroundWork.runWithoutBackoff();
+    },
 
     async retrySession(sessionId) {
       await context.updateState(state =>

@@ -1,8 +1,9 @@
-import { addDays } from 'domain/calendar';
+import { addDays, type EpochMs } from 'domain/calendar';
 import type { DailyDraw } from 'domain/draw';
+import { isProActive } from 'domain/entitlement';
 import type { Goal } from 'domain/goal';
-import type { Session } from 'domain/session';
-import { applyProfileChanges, type Profile } from 'domain/user';
+import { isUnscoredReason, type Session } from 'domain/session';
+import { applyProfileChanges, type Profile, type User } from 'domain/user';
 
 import type { AccountState, LocalRecording } from '../AccountState';
 
@@ -77,6 +78,21 @@ export function requeueSession(
     status: 'recorded',
     failureReason: null,
   });
+}
+
+/** Stores `user` from the server. An upgrade also queues the sessions that the free plan did not cover. */
+export function changeUser(
+  state: AccountState,
+  user: User,
+  now: EpochMs,
+): AccountState {
+  const next = { ...state, user };
+  if (isProActive(state.user, now) || !isProActive(user, now)) {
+    return next;
+  }
+  return Object.values(state.sessions)
+    .filter(({ failureReason }) => isUnscoredReason(failureReason))
+    .reduce((result, { id }) => requeueSession(result, id), next);
 }
 
 export function changeRecording(

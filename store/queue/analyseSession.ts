@@ -49,9 +49,10 @@ async function uploadAnalysisFile(
   await setStatus(context, sessionId, 'uploading');
   const analysisFile =
     recording.analysisFile ??
-    (await services.mediaTools
-      .extractAudio(recording.file)
-      .catch(() => recording.file));
+    (await services.mediaTools.extractAudio(recording.file).catch(error => {
+      services.crashReporter.captureError(error);
+      return recording.file;
+    }));
   await updateState(state =>
     changeRecording(state, sessionId, { analysisFile }),
   );
@@ -77,6 +78,14 @@ function createLostMediaResponse(session: Session): AnalyseResponse {
   };
 }
 
+function rejectOnAbort(signal: AbortSignal): Promise<never> {
+  return new Promise((_resolve, reject) =>
+    signal.addEventListener('abort', () =>
+      reject(new Error('The job was aborted during analyseSession')),
+    ),
+  );
+}
+
 async function requestAnalysis(
   context: AccountContext,
   session: Session,
@@ -85,16 +94,20 @@ async function requestAnalysis(
   async function analyseSource(
     sourceKind: MediaKind,
   ): Promise<AnalyseResponse> {
+    await setStatus(context, session.id, 'analysing');
     if (signal.aborted) {
       throw new Error('The job was aborted before analyseSession');
     }
-    await setStatus(context, session.id, 'analysing');
     const request = {
       session: sessionMetadataSchema.parse(session),
       sourceKind,
     };
+    // A callable cannot be cancelled, and on a lost connection it settles only at its timeout.
     return context.callServer(() =>
-      context.services.api.call('analyseSession', request),
+      Promise.race([
+        context.services.api.call('analyseSession', request),
+        rejectOnAbort(signal),
+      ]),
     );
   }
 

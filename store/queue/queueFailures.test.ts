@@ -148,3 +148,66 @@ it('scores a session that was over the quota after an upgrade', async () => {
   await flushPromises();
   expect(phone.getSession(secondId).status).toBe('scored');
 });
+
+it('scores a session that was over the quota when a sync delivers the upgrade', async () => {
+  const phone = await launchSignedInPhone();
+  await phone.recordSession();
+  const secondId = await phone.recordSession();
+  phone.services.server.updateUser(DEFAULT_UID, createSubscription('active'));
+  await phone.actions.syncNow();
+  expect(phone.getSession(secondId).status).toBe('scored');
+});
+
+it('reports a failed audio extraction', async () => {
+  const phone = await launchSignedInPhone();
+  const error = new Error('Export failed');
+  phone.services.mediaTools.setExtractionError(error);
+  await phone.recordSession({ mediaKind: 'video' });
+  expect(phone.services.crashReporter.errors).toEqual([error]);
+});
+
+describe('when an analyseSession request never settles', () => {
+  async function recordWithStalledRequest() {
+    const phone = await launchSignedInPhone();
+    phone.services.api.analyseSession.intercept(() => new Promise(() => {}));
+    const sessionId = await phone.recordSession();
+    phone.services.api.analyseSession.restore();
+    return { phone, sessionId };
+  }
+
+  it('scores its session on reconnect', async () => {
+    const { phone, sessionId } = await recordWithStalledRequest();
+    await phone.setOnline(false);
+    await phone.setOnline(true);
+    expect(phone.getSession(sessionId).status).toBe('scored');
+  });
+
+  it('scores the next recording after its session is deleted', async () => {
+    const { phone, sessionId } = await recordWithStalledRequest();
+    await phone.actions.deleteSession(sessionId);
+    const nextId = await phone.recordSession();
+    expect(phone.getSession(nextId).status).toBe('scored');
+  });
+});
+
+describe('when storage fails', () => {
+  it('removes the files of a deleted session', async () => {
+    const { actions, recordSession, services } = await launchSignedInPhone();
+    const sessionId = await recordSession();
+    services.keyValueStorage.setWriteError(new Error('Disk full'));
+    await expect(actions.deleteSession(sessionId)).rejects.toThrow('Disk full');
+    await flushPromises();
+    expect(services.fileSystem.files.size).toBe(0);
+  });
+
+  it('aborts the upload when consent is withdrawn', async () => {
+    const { actions, recordSession, services } = await launchSignedInPhone();
+    services.mediaStore.upload.hold();
+    await recordSession();
+    services.keyValueStorage.setWriteError(new Error('Disk full'));
+    await expect(actions.updateProfile({ aiConsentAt: null })).rejects.toThrow(
+      'Disk full',
+    );
+    expect(services.mediaStore.upload.requests[0].signal.aborted).toBe(true);
+  });
+});

@@ -1,3 +1,5 @@
+import { isApiError } from 'services/api/Api';
+
 import type { AccountContext } from '../account/AccountContext';
 import { recordWorkerError } from '../account/recordWorkerError';
 import type { Worker } from '../account/Worker';
@@ -23,6 +25,10 @@ export function createSyncWorker(
       await syncAccount(context);
       retries.recordSuccess(RETRY_KEY);
     } catch (error) {
+      if (isApiError(error, 'refused')) {
+        // The app and the server disagree on a schema, so no retry succeeds.
+        context.services.crashReporter.captureError(error);
+      }
       if (isStarted) {
         recordWorkerError(context, error);
         retries.recordFailure(RETRY_KEY);

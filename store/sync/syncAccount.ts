@@ -1,8 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { MAX_DRAWS_PER_SYNC } from 'domain/api';
+import {
+  type ApiRequest,
+  MAX_DRAWS_PER_SYNC,
+  type SyncResponse,
+} from 'domain/api';
 import type { CalendarDate } from 'domain/calendar';
 import { getSubscription } from 'domain/user';
+import { isApiError } from 'services/api/Api';
 
 import type { AccountContext } from '../account/AccountContext';
 import { applySyncResponse, createSyncRequest } from './syncChanges';
@@ -22,16 +27,33 @@ async function pushDeletion(
   }));
 }
 
+/** A phone can have a time zone that the server's database lacks, which must not block the other changes. */
+async function sendSyncRequest(
+  context: AccountContext,
+  request: ApiRequest<'syncAccount'>,
+): Promise<SyncResponse> {
+  try {
+    return await context.callServer(() =>
+      context.services.api.call('syncAccount', request),
+    );
+  } catch (error) {
+    const { timezone, ...profile } = request.profile;
+    if (timezone && isApiError(error, 'refused')) {
+      return sendSyncRequest(context, { ...request, profile });
+    }
+    throw error;
+  }
+}
+
 /** Resolves to whether the server has more changes. */
 async function syncPage(
-  { services, store, callServer, updateState }: AccountContext,
+  context: AccountContext,
   drawDates: CalendarDate[],
 ): Promise<boolean> {
+  const { services, store, updateState } = context;
   const request = createSyncRequest(store.getState(), drawDates);
   const subscriptionAtRequest = getSubscription(store.getState().user);
-  const response = await callServer(() =>
-    services.api.call('syncAccount', request),
-  );
+  const response = await sendSyncRequest(context, request);
 
   await updateState(state => {
     // A purchase that was verified during the request is newer than the response.
@@ -39,7 +61,12 @@ async function syncPage(
     const user = shallow(subscription, subscriptionAtRequest)
       ? response.user
       : { ...response.user, ...subscription };
-    return applySyncResponse(state, request, { ...response, user });
+    return applySyncResponse(
+      state,
+      request,
+      { ...response, user },
+      services.clock.now(),
+    );
   });
   return response.hasMore;
 }

@@ -1,10 +1,10 @@
 import type { ApiRequest, SyncResponse } from 'domain/api';
-import type { CalendarDate } from 'domain/calendar';
+import type { CalendarDate, EpochMs } from 'domain/calendar';
 import { type DailyDraw, type DrawsByDate, mergeDraws } from 'domain/draw';
 import type { Session } from 'domain/session';
 import { applyProfileChanges } from 'domain/user';
 
-import { removeSessions } from '../account/stateChanges';
+import { changeUser, removeSessions } from '../account/stateChanges';
 import type { AccountState, Outbox, SessionsById } from '../AccountState';
 
 type SyncRequest = ApiRequest<'syncAccount'>;
@@ -113,13 +113,13 @@ export function applySyncResponse(
   state: AccountState,
   request: SyncRequest,
   response: SyncResponse,
+  now: EpochMs,
 ): AccountState {
   const outbox = acknowledgeChanges(state, request, response);
-  return removeSessions(
+  const next = removeSessions(
     {
       ...state,
       outbox,
-      user: applyProfileChanges(response.user, outbox.profile),
       goal: response.goal ? { ...response.goal, ...outbox.goal } : state.goal,
       draws: mergeServerDraws(state.draws, response.draws, outbox),
       sessions: mergeServerSessions(state.sessions, response.sessions, outbox),
@@ -128,5 +128,10 @@ export function applySyncResponse(
       isServerUnreachable: false,
     },
     response.deletedSessionIds,
+  );
+  return changeUser(
+    next,
+    applyProfileChanges(response.user, outbox.profile),
+    now,
   );
 }

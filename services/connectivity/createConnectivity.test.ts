@@ -1,4 +1,4 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
 
 // NetInfo's own JavaScript runs on this module, which it reads when it is imported.
 const nativeModule = {
@@ -47,6 +47,26 @@ it('reports a reconnection', async () => {
   const { listener } = await subscribeInState(NO_NETWORK);
 
   changeState(WIFI);
+
+  expect(listener).toHaveBeenLastCalledWith(true);
+});
+
+it('does not report a change of network details', async () => {
+  const { listener } = await subscribeInState(WIFI);
+
+  changeState({ ...WIFI, details: { strength: 40 } });
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('reports a reconnection that had no event when the app becomes active', async () => {
+  const { listener } = await subscribeInState(NO_NETWORK);
+  nativeModule.getCurrentState.mockResolvedValue(WIFI);
+  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock
+    .lastCall;
+
+  handleAppStateChange('active');
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(listener).toHaveBeenLastCalledWith(true);
 });

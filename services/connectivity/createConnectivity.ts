@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Connectivity } from './Connectivity';
 
@@ -7,11 +8,25 @@ export function createConnectivity(): Connectivity {
   // `isInternetReachable` is always false on iOS, so only `isConnected` is read.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
+  // iOS sends no event for a change in the background.
+  AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      void NetInfo.refresh();
+    }
+  });
+
   return {
-    // An unknown state counts as online: a failed request is retried anyway.
-    subscribe: listener =>
-      NetInfo.addEventListener(({ isConnected, type }) =>
-        listener(isConnected !== false || type === 'unknown'),
-      ),
+    subscribe(listener) {
+      let wasOnline: boolean | undefined;
+      return NetInfo.addEventListener(({ isConnected, type }) => {
+        // An unknown state counts as online: a failed request is retried anyway.
+        const isOnline = isConnected !== false || type === 'unknown';
+        // NetInfo also emits for details such as signal strength, which must not reset a backoff.
+        if (isOnline !== wasOnline) {
+          wasOnline = isOnline;
+          listener(isOnline);
+        }
+      });
+    },
   };
 }

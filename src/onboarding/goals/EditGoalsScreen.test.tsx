@@ -42,6 +42,7 @@ it('saves the changed goal to the account', async () => {
 
 it('goes back after saving', async () => {
   const { user } = await openEditGoals();
+  await user.press(screen.getByRole('radio', { name: 'Pace' }));
 
   await user.press(getSaveButton());
 
@@ -57,4 +58,25 @@ it('stays open when the save fails', async () => {
   await screen.findByText(/We couldn't save that/);
 
   expect(screen.getByRole('radio', { name: 'Pace' })).toBeChecked();
+});
+
+describe('going back with unsaved changes', () => {
+  async function answerConfirmation(name) {
+    const { user } = await openEditGoals();
+    await user.press(screen.getByRole('radio', { name: 'Pace' }));
+    await user.press(screen.getByRole('button', { name: 'Back' }));
+    await user.press(screen.getByRole('button', { name }));
+  }
+
+  it('keeps the choices after "Keep editing"', async () => {
+    await answerConfirmation('Keep editing');
+
+    expect(await screen.findByRole('radio', { name: 'Pace' })).toBeChecked();
+  });
+
+  it('leaves after "Discard changes"', async () => {
+    await answerConfirmation('Discard changes');
+
+    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  });
 });

@@ -1,23 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from 'components/Button';
+import { ConfirmSheet } from 'components/ConfirmSheet';
 import { Screen } from 'components/Screen';
 import { ScreenHeader } from 'components/ScreenHeader';
 import { Text } from 'components/Text';
-import { useToast } from 'hooks/useToast';
 import type { ScreenProps } from 'navigation/routes';
 
 import { ScenarioPicker } from './ScenarioPicker';
 import { SkillPicker } from './SkillPicker';
-import { useGoalForm } from './useGoalForm';
+import { useEditGoals } from './useEditGoals';
 
 export function EditGoalsScreen({ navigation }: ScreenProps<'EditGoals'>) {
   const { t } = useTranslation('goals');
-  const showToast = useToast();
-  const form = useGoalForm(() => {
-    showToast({ message: t('edit.saved'), tone: 'success' });
-    navigation.goBack();
-  });
+  const { form, isConfirmingDiscard, confirmDiscard, cancelDiscard } =
+    useEditGoals();
 
   return (
     <Screen
@@ -38,6 +35,16 @@ export function EditGoalsScreen({ navigation }: ScreenProps<'EditGoals'>) {
       </Text>
       <ScenarioPicker control={form.control} />
       <SkillPicker control={form.control} />
+      <ConfirmSheet
+        isDestructive
+        isVisible={isConfirmingDiscard}
+        title={t('discard.title')}
+        body={t('discard.body')}
+        confirmLabel={t('discard.confirm')}
+        cancelLabel={t('discard.cancel')}
+        onConfirm={confirmDiscard}
+        onCancel={cancelDiscard}
+      />
     </Screen>
   );
 }

@@ -14,7 +14,7 @@ export function useGoalForm(onSaved?: () => void) {
   const actions = useAccountActions();
   const { runMutation, isPending } = useMutation();
   const scrollRef = useRef<ScrollView>(null);
-  const { control, handleSubmit } = useForm({
+  const { control, formState, handleSubmit } = useForm({
     resolver,
     defaultValues: savedGoal ?? { scenarios: [] },
   });
@@ -37,6 +37,7 @@ export function useGoalForm(onSaved?: () => void) {
   return {
     control,
     scrollRef,
+    isDirty: formState.isDirty,
     isSaving: isPending,
     submitForm: handleSubmit(saveGoal, scrollToError),
   };

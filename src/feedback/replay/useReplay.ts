@@ -18,13 +18,28 @@ export function useReplay(sessionId: string) {
   );
   // A reload yields a new result, with a new signed URL, which clears the error.
   const [failedResult, setFailedResult] = useState<typeof result | null>(null);
+  const latestSource =
+    result.status === 'found' && result === failedResult
+      ? ({ status: 'error' } as const)
+      : result;
+
+  // The player keeps its source until it fails, so a change of connection does not stop it.
+  const [playerSource, setPlayerSource] = useState<typeof result | null>(null);
+  if (!playerSource && latestSource.status === 'found') {
+    setPlayerSource(latestSource);
+  }
+
+  function handlePlayerError() {
+    setFailedResult(result);
+    setPlayerSource(null);
+  }
 
   return {
-    source: result === failedResult ? ({ status: 'error' } as const) : result,
+    source: playerSource ?? latestSource,
     feedback,
     isFeedbackLoading: feedbackStatus === 'loading',
     session,
-    handlePlayerError: () => setFailedResult(result),
+    handlePlayerError,
     retryReplay: reloadResource,
   };
 }

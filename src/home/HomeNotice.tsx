@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from 'components/Banner';
 import { useAccountState } from 'hooks/useAccount';
 import { formatChallengeTitle, formatDuration } from 'i18n/format';
-import { useAppNavigation } from 'navigation/useAppNavigation';
 import { selectIsTodayCompleted } from 'store/selectors';
 
 import { useLateResult } from './useLateResult';
@@ -15,7 +14,6 @@ import { useLateResult } from './useLateResult';
 /** Shows the most important of: a kept draft, no connection, a late result, a lost streak. */
 export function HomeNotice() {
   const { t } = useTranslation('home');
-  const navigation = useAppNavigation();
   const draft = useAccountState(state => state.draft);
   const isOnline = useAccountState(state => state.isOnline);
   const streak = useAccountState(state => state.streak);
@@ -53,7 +51,7 @@ export function HomeNotice() {
     );
   }
   if (lateResult) {
-    const { id: sessionId, challengeId, status } = lateResult;
+    const { challengeId, status } = lateResult.session;
     const outcome = status === 'scored' ? 'scored' : 'failed';
     return (
       <Banner
@@ -64,7 +62,7 @@ export function HomeNotice() {
         })}
         action={{
           label: t(`lateResult.${outcome}.action`),
-          onPress: () => navigation.navigate('Feedback', { sessionId }),
+          onPress: lateResult.openResult,
         }}
       />
     );

@@ -60,3 +60,19 @@ it('scores an interrupted recording from Home after a relaunch', async () => {
 
   expect(screen.getByText('Analysing…')).toBeOnTheScreen();
 });
+
+it('opens an interrupted retake from Home after the replaced session is scored', async () => {
+  const { services, relaunchApp } = await openRecordFromHome();
+  await actAndSettle(() => services.connectivity.setOnline(false));
+  await recordFor(services, 60);
+  await pressControl('Stop recording');
+  await pressControl('Retake');
+  await recordFor(services, 47);
+  await actAndSettle(services.recorder.interrupt);
+  await actAndSettle(() => services.connectivity.setOnline(true));
+  await relaunchApp();
+
+  await pressControl('Score it or retake');
+
+  expect(screen.getByText('Recording interrupted')).toBeOnTheScreen();
+});

@@ -7,7 +7,7 @@ import { useAccount, useAccountState } from 'hooks/useAccount';
 import { useServices } from 'hooks/useServices';
 import type { RecordParams } from 'navigation/routes';
 import { useAppNavigation } from 'navigation/useAppNavigation';
-import type { AccountState } from 'store/AccountState';
+import { selectIsRetakeUnavailable } from 'store/selectors';
 
 import { createRecordingController } from './createRecordingController';
 import { createFeedbackAction } from './feedbackAction';
@@ -16,15 +16,6 @@ import { useCaptureSetup } from './useCaptureSetup';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 export type RecordScreenModel = ReturnType<typeof useRecordScreen>;
-
-/** A queued session can reach the server while its retake is being prepared. */
-function selectIsRetakeUnavailable(
-  { sessions }: AccountState,
-  { replacedSessionId }: RecordParams,
-): boolean {
-  const status = replacedSessionId && sessions[replacedSessionId]?.status;
-  return status === 'analysing' || status === 'scored';
-}
 
 export function useRecordScreen(params: RecordParams) {
   const services = useServices();
@@ -38,9 +29,13 @@ export function useRecordScreen(params: RecordParams) {
   const [isForeground, setIsForeground] = useState(true);
   const isVisible = useIsFocused() && isForeground;
   const hasConsent = useAccountState(({ user }) => user.aiConsentAt !== null);
-  const isRetakeUnavailable = useAccountState(accountState =>
-    selectIsRetakeUnavailable(accountState, params),
-  );
+  // A queued session can reach the server while its retake is being prepared.
+  const isRetakeUnavailable = useAccountState(accountState => {
+    const session =
+      params.replacedSessionId &&
+      accountState.sessions[params.replacedSessionId];
+    return session ? selectIsRetakeUnavailable(accountState, session) : false;
+  });
   const isReady = state.phase === 'ready';
   const isRecording = isRecorderActive(state);
   const shouldKeepAwake = isRecording || state.phase === 'countdown';

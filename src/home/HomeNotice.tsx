@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from 'components/Banner';
 import { useAccountState } from 'hooks/useAccount';
 import { formatChallengeTitle, formatDuration } from 'i18n/format';
+import { useAppNavigation } from 'navigation/useAppNavigation';
 import { selectIsTodayCompleted } from 'store/selectors';
 
 import { useLateResult } from './useLateResult';
@@ -14,6 +15,7 @@ import { useLateResult } from './useLateResult';
 /** Shows the most important of: a kept draft, no connection, a late result, a lost streak. */
 export function HomeNotice() {
   const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
   const draft = useAccountState(state => state.draft);
   const isOnline = useAccountState(state => state.isOnline);
   const streak = useAccountState(state => state.streak);

@@ -120,11 +120,8 @@ export async function launchSecondPhone(phone: Phone): Promise<Phone> {
   return secondPhone;
 }
 
-/** Simulates a killed process: the new store sees only what was persisted at this moment. */
-export function relaunchPhone({
-  services,
-  stopBackgroundWork,
-}: Phone): Promise<Phone> {
+/** Returns the services of a new process, with only what `services` has persisted at this moment. */
+export function copyPersistedServices(services: FakeServices): FakeServices {
   const newServices = createFakeServices(services);
   services.keyValueStorage.entries.forEach((value, key) =>
     newServices.keyValueStorage.entries.set(key, value),
@@ -134,6 +131,15 @@ export function relaunchPhone({
   );
   newServices.auth.setUid(services.auth.getUid());
   newServices.connectivity.setOnline(services.connectivity.isOnline());
+  return newServices;
+}
+
+/** Simulates a killed process. */
+export function relaunchPhone({
+  services,
+  stopBackgroundWork,
+}: Phone): Promise<Phone> {
+  const newServices = copyPersistedServices(services);
   stopBackgroundWork();
   return launchPhone(newServices);
 }

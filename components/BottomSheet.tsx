@@ -121,6 +121,8 @@ const createStyles = (colors: Palette) =>
       borderTopLeftRadius: radii.panel,
       borderTopRightRadius: radii.panel,
       backgroundColor: colors.card,
+      // The outline separates a dark sheet from the dimmed camera preview.
+      boxShadow: `0 0 0 1px ${colors.strongTrack}`,
     },
     handle: {
       alignSelf: 'center',

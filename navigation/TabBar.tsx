@@ -25,6 +25,7 @@ const BACKDROP_STOPS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useThemedStyles(createStyles);
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const marginBottom = Math.max(insets.bottom, spacing.md);
 
   function selectTab(route: Route<string>) {
     const event = navigation.emit({
@@ -40,17 +41,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View
       onLayout={event => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[
-        styles.container,
-        { paddingBottom: Math.max(insets.bottom, spacing.md) },
-      ]}
+      style={styles.container}
     >
       <VerticalGradient
         color="page"
         stops={BACKDROP_STOPS}
         style={styles.backdrop}
       />
-      <View role="tablist" style={styles.pill}>
+      <View role="tablist" style={[styles.pill, { marginBottom }]}>
         {state.routes.map((route, index) => (
           <TabBarItem
             key={route.key}

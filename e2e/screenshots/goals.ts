@@ -50,3 +50,13 @@ defineScreenshot('goals/editing', {
   configure: () => window.history.replaceState(null, '', '/goals'),
   steps: ({ page }) => page.getByText('Save goals').waitFor(),
 });
+
+defineScreenshot('goals/discard-confirmation', {
+  account: createSeedAccount(),
+  configure: () => window.history.replaceState(null, '', '/goals'),
+  steps: async ({ page }) => {
+    await selectScenarios(page, ['Dates']);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await page.getByText('Leave without saving?').waitFor();
+  },
+});

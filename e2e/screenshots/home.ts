@@ -50,6 +50,18 @@ defineHomeScreenshot('streak-lost', {
   account: createSeedAccount({ sessions: eightWeekSessions.slice(0, -2) }),
 });
 
+defineHomeScreenshot('late-result', {
+  account: createSeedAccount({
+    sessions: [
+      createScoredSession({
+        date: '2027-01-13',
+        receivedAt: Date.parse('2027-01-14T08:00:00Z'),
+      }),
+    ],
+  }),
+  steps: ({ page }) => page.getByText('Your feedback is ready').waitFor(),
+});
+
 defineHomeScreenshot('offline', {
   account: createSeedAccount({ sessions: [createQueuedSession()] }),
   configure: services => services.connectivity.setOnline(false),

@@ -39,6 +39,9 @@ defineSettingsScreenshot('active', [], { account: createTestAccount('pro') });
 defineSettingsScreenshot('expired', [], {
   account: createTestAccount('expired'),
 });
+defineSettingsScreenshot('reminder-off', ['Daily reminder'], {
+  account: createSeedAccount(),
+});
 defineSettingsScreenshot('reminder-picker', ['Daily reminder', 'Time']);
 defineSettingsScreenshot('notifications-denied', ['Daily reminder'], {
   configure: services =>

@@ -11,6 +11,7 @@ import { Spinner } from 'components/Spinner';
 import { Text } from 'components/Text';
 import { MIN_TOUCH_SIZE, spacing } from 'constants/theme/layout';
 import { CODE_LIFETIME_MINUTES } from 'domain/signIn';
+import { useIsShortScreen } from 'hooks/useIsShortScreen';
 import type { ScreenProps } from 'navigation/routes';
 
 import { CodeInput } from './CodeInput';
@@ -26,6 +27,8 @@ export function CodeEntryScreen({
   const { t } = useTranslation(['auth', 'common']);
   const codeEntry = useCodeEntry(route.params);
   const { failure, refusal, canRetry } = codeEntry;
+  // A short screen needs the space to keep the code and its error above the keyboard.
+  const isIconVisible = !useIsShortScreen();
 
   const footer = (failure || canRetry) && (
     <>
@@ -45,7 +48,7 @@ export function CodeEntryScreen({
       header={<ScreenHeader onBack={navigation.goBack} />}
       footer={footer}
     >
-      <IconTile icon={MailOpen} tone="solid" size={56} />
+      {isIconVisible && <IconTile icon={MailOpen} tone="solid" size={56} />}
       <Text role="heading" variant="display">
         {t('code.title')}
       </Text>

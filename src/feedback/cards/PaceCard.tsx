@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from 'components/Card';
 import { Chip } from 'components/Chip';
+import { spacing } from 'constants/theme/layout';
 import type { Feedback } from 'domain/feedback';
 import { getPaceBand } from 'domain/pace';
 
@@ -43,5 +44,5 @@ export function PaceCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0 },
+  card: { gap: spacing.xs },
 });

@@ -31,6 +31,14 @@ describe('loadFeedback', () => {
     });
   });
 
+  it('returns the feedback of a recent synced session offline', async () => {
+    const phone = await launchSecondPhone(await launchWithEarlierSession());
+    await phone.setOnline(false);
+    expect(await phone.actions.loadFeedback(SESSION_ID)).toMatchObject({
+      status: 'found',
+    });
+  });
+
   it('caches the feedback that it fetches', async () => {
     const phone = await launchSecondPhone(await launchWithEarlierSession());
     await phone.actions.loadFeedback(SESSION_ID);

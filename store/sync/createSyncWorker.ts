@@ -1,6 +1,7 @@
 import { isApiError } from 'services/api/Api';
 
 import type { AccountContext } from '../account/AccountContext';
+import { prefetchFeedback } from '../account/prefetchFeedback';
 import { recordWorkerError } from '../account/recordWorkerError';
 import type { Worker } from '../account/Worker';
 import { createSerialTask } from '../queue/createSerialTask';
@@ -22,7 +23,11 @@ export function createSyncWorker(
     }
     retries.cancelTimers();
     try {
+      const { sessions } = context.store.getState();
       await syncAccount(context);
+      prefetchFeedback(context, sessions).catch(error =>
+        recordWorkerError(context, error),
+      );
       retries.recordSuccess(RETRY_KEY);
     } catch (error) {
       if (isApiError(error, 'refused')) {

@@ -19,6 +19,10 @@ function createAnalysisRequest(metadata) {
   return { session: createQueuedSession(metadata), sourceKind: 'audio' };
 }
 
+function createReceiptRequest(store, fields) {
+  return { receipt: { store, ...fields }, isRestore: false };
+}
+
 function callAsUser(name, data) {
   return handleCall(NO_SERVICES, { uid: 'user-1' }, name, data);
 }
@@ -91,6 +95,30 @@ it.each([
   ['getFeedback', 'sessionId', { sessionId: OVERSIZED_TEXT }],
   ['deleteSession', 'sessionId', { sessionId: OVERSIZED_TEXT }],
   ['deleteSession', 'sessionId', { sessionId: '' }],
+  ['validateStoreTransaction', 'receipt.store', createReceiptRequest('other')],
+  [
+    'validateStoreTransaction',
+    'receipt.signedTransaction',
+    createReceiptRequest('app_store', { signedTransaction: OVERSIZED_TEXT }),
+  ],
+  [
+    'validateStoreTransaction',
+    'receipt.signedRenewalInfo',
+    createReceiptRequest('app_store', {
+      signedTransaction: 'a',
+      signedRenewalInfo: OVERSIZED_TEXT,
+    }),
+  ],
+  [
+    'validateStoreTransaction',
+    'receipt.purchaseToken',
+    createReceiptRequest('play', { purchaseToken: OVERSIZED_TEXT }),
+  ],
+  [
+    'validateStoreTransaction',
+    'receipt.purchaseToken',
+    createReceiptRequest('play', { purchaseToken: '..' }),
+  ],
 ])(
   'refuses %s with an invalid %s, naming the field but not its value',
   async (name, fieldPath, data) => {

@@ -19,6 +19,8 @@ const nodeConfig = {
     '@firebase/util',
     'jose',
     'pitchy',
+    'any-ascii',
+    'n2words',
     'uuid',
   ]),
 };

@@ -1,17 +1,28 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import createModule, { type Config, type Decoder } from 'soundswallower';
 
 import type { TimeRange } from 'domain/feedback';
 
+import { withTemporaryDirectory } from '../../withTemporaryDirectory';
 import { parseLabel, type GrammarFiles, type Label } from './grammar';
 import type { PronunciationLookup } from './pronunciation';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
 import { roundTime } from './timeRange';
 
-export type Segment = Label & TimeRange;
+export type Segment = Label &
+  TimeRange & {
+    /** The log likelihood per second, relative to the best state of each frame; at most 0. */
+    score: number;
+  };
+
+export interface Decoding {
+  /** The best path through the grammar, which can end before the last word. */
+  segments: Segment[];
+  /** The log mel band energies of each 10 ms. */
+  spectrogram: number[][];
+}
 
 const MODEL_DIRECTORY = path.join(
   path.dirname(require.resolve('soundswallower')),
@@ -19,20 +30,25 @@ const MODEL_DIRECTORY = path.join(
 );
 
 const SEARCH_CONFIG: Config = {
-  beam: 1e-80,
-  wbeam: 1e-60,
-  pbeam: 1e-80,
-  fillprob: 0.05,
-  topn: 2,
+  // Narrower beams prune the correct path at a wrong or missing word.
+  beam: 1e-100,
+  pbeam: 1e-100,
+  wbeam: 1e-75,
+  silprob: 0.02,
+  fillprob: 0.002,
+  // Selects Gaussians on every second frame. A higher value loses alignments.
   ds: 2,
 };
 
+/** The decoder rounds a likelihood to three decimals, so a smaller one arrives as 0. */
+const MIN_LIKELIHOOD = 0.0005;
+
 /** WebAssembly memory never shrinks, so each decoder has its own module, which is collected with it. */
 async function createDecoder(config: Config): Promise<Decoder> {
-  const { Decoder: ModuleDecoder } = await createModule();
+  const soundswallower = await createModule();
   // Each module registers a listener on this thread that only rethrows, but retains the module.
   process.removeAllListeners('uncaughtException');
-  return new ModuleDecoder({
+  return new soundswallower.Decoder({
     hmm: MODEL_DIRECTORY,
     samprate: SAMPLE_RATE_HZ,
     loglevel: 'FATAL',
@@ -57,37 +73,48 @@ function padFileContent(content: string): string {
   return content.padEnd(Math.ceil(content.length / 8) * 8, '\n');
 }
 
-/** The decoder reads a weighted finite-state grammar and its dictionaries only from files. */
-async function initialiseWithGrammar(
+/** The decoder reads a weighted finite-state grammar only from a file. */
+function initialiseWithGrammar(
   decoder: Decoder,
   grammar: GrammarFiles,
 ): Promise<void> {
-  const directory = await mkdtemp(path.join(tmpdir(), 'spoke-grammar-'));
-  try {
+  return withTemporaryDirectory(async directory => {
     for (const [parameter, content] of Object.entries(grammar)) {
       const filePath = path.join(directory, parameter);
       await writeFile(filePath, padFileContent(content));
       decoder.set_config(parameter, filePath);
     }
     await decoder.initialize();
-  } finally {
-    await rm(directory, { recursive: true });
-  }
+  });
 }
 
-/** Returns the best path through `grammar`, which can end before its final state. */
-export async function decodeSegments(
+export async function decodeSpeech(
   samples: Float32Array,
   grammar: GrammarFiles,
-): Promise<Segment[]> {
+): Promise<Decoding> {
   const decoder = await createDecoder(SEARCH_CONFIG);
   await initialiseWithGrammar(decoder, grammar);
   decoder.start();
   decoder.process_audio(samples, false, true);
-  // After stop() the decoder would return only a path that reaches the final state.
-  return (decoder.get_alignment().w ?? []).map(({ t, b, d }) => ({
-    ...parseLabel(t),
-    startSec: roundTime(b),
-    endSec: roundTime(b + d),
-  }));
+  // After stop() the decoder returns only a path that reaches the final state.
+  const { w: entries = [] } = decoder.get_alignment();
+  decoder.stop();
+  const {
+    data,
+    nfr: rowCount,
+    nfeat: bandCount,
+  } = decoder.spectrogram(samples);
+  return {
+    segments: entries.map(
+      ({ t: symbol, b: startSec, d: durationSec, p: likelihood }) => ({
+        ...parseLabel(symbol),
+        startSec,
+        endSec: roundTime(startSec + durationSec),
+        score: Math.log(Math.max(likelihood, MIN_LIKELIHOOD)) / durationSec,
+      }),
+    ),
+    spectrogram: Array.from({ length: rowCount }, (_, row) =>
+      Array.from(data.subarray(row * bandCount, (row + 1) * bandCount)),
+    ),
+  };
 }

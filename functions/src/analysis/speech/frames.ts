@@ -1,8 +1,6 @@
 import { PitchDetector } from 'pitchy';
 import { quantile } from 'simple-statistics';
 
-import type { TimeRange } from 'domain/feedback';
-
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
 
 export const FRAMES_PER_SEC = 50;
@@ -23,20 +21,21 @@ const POWER_FLOOR = 1e-10;
 export interface Frame {
   /** Null when the frame is unvoiced. */
   pitchHz: number | null;
-  /** Periodicity from 0 to 1. */
-  clarity: number;
   /** Relative to the recording's loud speech, so independent of the microphone gain. */
   levelDb: number;
 }
 
 function halveSampleRate(samples: Float32Array): Float32Array {
-  return new Float32Array(Math.floor(samples.length / 2)).map(
-    (_, index) =>
-      ((samples[2 * index] ?? 0) + (samples[2 * index + 1] ?? 0)) / 2,
-  );
+  const signal = new Float32Array(Math.floor(samples.length / 2));
+  for (let index = 0; index < signal.length; index++) {
+    signal[index] =
+      ((samples[2 * index] ?? 0) + (samples[2 * index + 1] ?? 0)) / 2;
+  }
+  return signal;
 }
 
-function splitWindows(signal: Float32Array): Float32Array[] {
+function splitWindows(samples: Float32Array): Float32Array[] {
+  const signal = halveSampleRate(samples);
   const windows = [];
   for (let end = WINDOW_LENGTH; end <= signal.length; end += HOP_LENGTH) {
     windows.push(signal.subarray(end - WINDOW_LENGTH, end));
@@ -45,20 +44,28 @@ function splitWindows(signal: Float32Array): Float32Array[] {
 }
 
 function calculateLevelDb(window: Float32Array): number {
-  const energy = window.reduce((sum, sample) => sum + sample * sample, 0);
+  let energy = 0;
+  for (const sample of window) {
+    energy += sample * sample;
+  }
   return 10 * Math.log10(energy / window.length + POWER_FLOOR);
+}
+
+/** Returns the level of the loud speech in dBFS. `samples` must span at least one frame. */
+export function measureSpeechLevelDb(samples: Float32Array): number {
+  return quantile(
+    splitWindows(samples).map(calculateLevelDb),
+    SPEECH_LEVEL_QUANTILE,
+  );
 }
 
 /** Returns FRAMES_PER_SEC frames for each second of `samples`. */
 export function measureFrames(samples: Float32Array): Frame[] {
-  const windows = splitWindows(halveSampleRate(samples));
+  const windows = splitWindows(samples);
   if (windows.length === 0) {
     return [];
   }
-  const speechLevelDb = quantile(
-    windows.map(calculateLevelDb),
-    SPEECH_LEVEL_QUANTILE,
-  );
+  const speechLevelDb = measureSpeechLevelDb(samples);
   const detector = PitchDetector.forFloat32Array(WINDOW_LENGTH);
   return windows.map(window => {
     const [pitchHz, clarity] = detector.findPitch(window, PITCH_SAMPLE_RATE_HZ);
@@ -68,16 +75,6 @@ export function measureFrames(samples: Float32Array): Frame[] {
       levelDb >= MIN_VOICED_LEVEL_DB &&
       pitchHz >= MIN_PITCH_HZ &&
       pitchHz <= MAX_PITCH_HZ;
-    return { pitchHz: isVoiced ? pitchHz : null, clarity, levelDb };
+    return { pitchHz: isVoiced ? pitchHz : null, levelDb };
   });
-}
-
-export function sliceFrames(
-  frames: readonly Frame[],
-  { startSec, endSec }: TimeRange,
-): Frame[] {
-  return frames.slice(
-    Math.max(0, Math.floor(startSec * FRAMES_PER_SEC)),
-    Math.max(0, Math.floor(endSec * FRAMES_PER_SEC)),
-  );
 }

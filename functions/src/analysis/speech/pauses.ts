@@ -1,6 +1,7 @@
 import { MIN_PAUSE_SEC, type TimeRange } from 'domain/feedback';
 
 import { FRAMES_PER_SEC, type Frame } from './frames';
+import { findRuns } from './runs';
 import { getDurationSec } from './timeRange';
 
 /** A shorter periodic sound is a click or a creak, not a syllable. */
@@ -12,22 +13,13 @@ function isSyllableFrame({ pitchHz, levelDb }: Frame): boolean {
 }
 
 function findSyllables(frames: readonly Frame[]): TimeRange[] {
-  const syllables = [];
-  let startIndex = 0;
-  for (let index = 0; index <= frames.length; index++) {
-    const frame = frames[index];
-    if (frame && isSyllableFrame(frame)) {
-      continue;
-    }
-    if (index - startIndex >= MIN_SYLLABLE_FRAME_COUNT) {
-      syllables.push({
-        startSec: startIndex / FRAMES_PER_SEC,
-        endSec: index / FRAMES_PER_SEC,
-      });
-    }
-    startIndex = index + 1;
-  }
-  return syllables;
+  const runs = findRuns(frames.map(isSyllableFrame), {
+    minLength: MIN_SYLLABLE_FRAME_COUNT,
+  });
+  return runs.map(({ startIndex, endIndex }) => ({
+    startSec: startIndex / FRAMES_PER_SEC,
+    endSec: endIndex / FRAMES_PER_SEC,
+  }));
 }
 
 /**
@@ -38,7 +30,8 @@ export function findPauses(
   frames: readonly Frame[],
   words: readonly TimeRange[],
 ): TimeRange[] {
-  const speechRanges = [...words, ...findSyllables(frames)].sort(
+  const spokenWords = words.filter(word => getDurationSec(word) > 0);
+  const speechRanges = [...spokenWords, ...findSyllables(frames)].sort(
     (first, second) => first.startSec - second.startSec,
   );
   const pauses = [];

@@ -5,17 +5,13 @@ import type { Frame } from './frames';
 /** One second of voiced audio. */
 const MIN_VOICED_FRAME_COUNT = 50;
 
-export function convertToSemitones(pitchHz: number): number {
+function convertToSemitones(pitchHz: number): number {
   return 12 * Math.log2(pitchHz);
-}
-
-export function getVoicedPitches(frames: readonly Frame[]): number[] {
-  return frames.flatMap(frame => frame.pitchHz ?? []);
 }
 
 /** Returns the standard deviation of pitch in semitones, or null when too few frames are voiced. */
 export function calculatePitchSd(frames: readonly Frame[]): number | null {
-  const pitches = getVoicedPitches(frames);
+  const pitches = frames.flatMap(frame => frame.pitchHz ?? []);
   if (pitches.length < MIN_VOICED_FRAME_COUNT) {
     return null;
   }

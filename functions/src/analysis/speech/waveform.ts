@@ -1,4 +1,4 @@
-export const WAVEFORM_PEAK_COUNT = 200;
+const WAVEFORM_PEAK_COUNT = 200;
 
 /** Returns the peak amplitude of each of WAVEFORM_PEAK_COUNT equal intervals, scaled so that the highest is 1. */
 export function calculateWaveformPeaks(samples: Float32Array): number[] {

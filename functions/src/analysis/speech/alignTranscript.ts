@@ -1,0 +1,32 @@
+import type { Alignment } from './Alignment';
+import { decodeSpeech, loadDictionary } from './decoder';
+import { buildGrammar } from './grammar';
+import { normaliseLevel } from './normaliseLevel';
+import { getPronunciations, type PronunciationLookup } from './pronunciation';
+import { analyseSpectra } from './spectrum';
+import type { SpeechInput } from './SpeechAnalyser';
+import { isPlausibleWordRate, matchesTranscript } from './transcriptMatch';
+
+let dictionary: PronunciationLookup | undefined;
+
+/** Blocks its thread. Returns null when `words` do not match the audio. */
+export async function alignTranscript({
+  samples,
+  words,
+}: SpeechInput): Promise<Alignment | null> {
+  if (!isPlausibleWordRate({ samples, words })) {
+    return null;
+  }
+  const lookUp = (dictionary ??= await loadDictionary());
+  const pronunciations = words.map(word => getPronunciations(word, lookUp));
+  const { segments, spectrogram } = await decodeSpeech(
+    normaliseLevel(samples),
+    buildGrammar(pronunciations),
+  );
+  const alignment = {
+    segments,
+    spectra: analyseSpectra(spectrogram),
+    pronunciations,
+  };
+  return matchesTranscript(alignment) ? alignment : null;
+}

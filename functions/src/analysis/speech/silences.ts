@@ -1,0 +1,56 @@
+import type { TimeRange } from 'domain/feedback';
+
+import { FRAMES_PER_SEC, type Frame } from './frames';
+import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
+import { roundTime } from './timeRange';
+
+const SAMPLES_PER_FRAME = SAMPLE_RATE_HZ / FRAMES_PER_SEC;
+const MAX_SILENCE_LEVEL_DB = -30;
+/** The silence that is kept on each side of a sound: 0.4 s. */
+const MARGIN_FRAME_COUNT = 20;
+
+export interface ShortenedAudio {
+  samples: Float32Array;
+  /** Converts a range of the shortened audio to the time of the recording. */
+  convertToOriginalRange(range: TimeRange): TimeRange;
+}
+
+/** Long silences cost search time and bias the decoder's cepstral mean normalisation. */
+export function shortenSilences(
+  samples: Float32Array,
+  frames: readonly Frame[],
+): ShortenedAudio {
+  const keptIndexes = [...frames.keys()].filter(index =>
+    frames
+      .slice(
+        Math.max(0, index - MARGIN_FRAME_COUNT),
+        index + MARGIN_FRAME_COUNT + 1,
+      )
+      .some(frame => frame.levelDb > MAX_SILENCE_LEVEL_DB),
+  );
+  const keptSamples = new Float32Array(keptIndexes.length * SAMPLES_PER_FRAME);
+  for (const [index, originalIndex] of keptIndexes.entries()) {
+    const offset = originalIndex * SAMPLES_PER_FRAME;
+    keptSamples.set(
+      samples.subarray(offset, offset + SAMPLES_PER_FRAME),
+      index * SAMPLES_PER_FRAME,
+    );
+  }
+
+  return {
+    samples: keptSamples,
+    convertToOriginalRange({ startSec, endSec }) {
+      // Both ends move with the midpoint, so that no word spans a removed silence.
+      const index = Math.min(
+        Math.floor(((startSec + endSec) / 2) * FRAMES_PER_SEC),
+        keptIndexes.length - 1,
+      );
+      const removedSec =
+        ((keptIndexes[index] ?? index) - index) / FRAMES_PER_SEC;
+      return {
+        startSec: roundTime(startSec + removedSec),
+        endSec: roundTime(endSec + removedSec),
+      };
+    },
+  };
+}

@@ -26,9 +26,9 @@ const NOTIFEE_EVENT = 'app.notifee.notification-event';
 let device;
 let reminders;
 
-beforeEach(async () => {
+beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2027-01-14T09:41:00Z') });
-  await nativeModule.cancelAllNotifications();
+  nativeModule.reset();
   device = createFakeDevice();
   reminders = createReminders({ channelName: 'Daily reminder', device });
 });
@@ -37,10 +37,7 @@ function createReminder(id, time = '2027-01-15T08:30:00Z') {
   return { id, triggerAt: Date.parse(time), title: 'Title', body: 'Body' };
 }
 
-async function listScheduledIds() {
-  const entries = await nativeModule.getTriggerNotifications();
-  return entries.map(entry => entry.notification.id);
-}
+const listScheduledIds = nativeModule.getTriggerNotificationIds;
 
 function runHeadlessTask(taskKey, data) {
   const [, getTask] = registerTask.mock.calls.findLast(
@@ -87,6 +84,19 @@ describe('replaceSchedule', () => {
     expect(await listScheduledIds()).toEqual([]);
   });
 
+  it('cancels only the reminders that left the schedule', async () => {
+    await reminders.replaceSchedule([
+      createReminder('friday'),
+      createReminder('saturday'),
+    ]);
+
+    await reminders.replaceSchedule([createReminder('saturday')]);
+
+    const [cancelledIds] =
+      nativeModule.cancelAllNotificationsWithIds.mock.lastCall;
+    expect(cancelledIds).toEqual(['friday']);
+  });
+
   it('skips a reminder whose time has passed', async () => {
     await reminders.replaceSchedule([
       createReminder('thursday', '2027-01-14T09:41:00Z'),
@@ -106,7 +116,7 @@ describe('replaceSchedule', () => {
   });
 
   it('applies a schedule after the previous one failed', async () => {
-    nativeModule.cancelAllNotifications.mockRejectedValueOnce(
+    nativeModule.cancelDisplayedNotifications.mockRejectedValueOnce(
       new Error('disk full'),
     );
     await expect(reminders.replaceSchedule([])).rejects.toThrow('disk full');

@@ -60,6 +60,22 @@ async function readReminders(timeZone: string): Promise<Reminder[]> {
   });
 }
 
+function isUpcoming({ triggerAt }: Reminder): boolean {
+  return triggerAt >= Date.now() + MIN_DELAY_MS;
+}
+
+/**
+ * On Android a cancellation resolves before its database rows are deleted, and could delete
+ * a reminder created right after it. An id that stays is therefore overwritten, not cancelled.
+ */
+async function cancelOtherReminders(keptReminders: Reminder[]): Promise<void> {
+  const keptIds = new Set(keptReminders.map(({ id }) => id));
+  const scheduledIds = await notifee.getTriggerNotificationIds();
+  await notifee.cancelTriggerNotifications(
+    scheduledIds.filter(id => !keptIds.has(id)),
+  );
+}
+
 export function createScheduler(
   channelName: string,
   device: Pick<Device, 'getTimeZone'>,
@@ -74,7 +90,8 @@ export function createScheduler(
 
   async function writeReminders(reminders: Reminder[]): Promise<void> {
     const timeZone = device.getTimeZone();
-    await notifee.cancelAllNotifications();
+    await notifee.cancelDisplayedNotifications();
+    await cancelOtherReminders(reminders.filter(isUpcoming));
     if (reminders.length > 0) {
       await notifee.createChannel({
         id: CHANNEL_ID,
@@ -83,7 +100,7 @@ export function createScheduler(
       });
     }
     for (const reminder of reminders) {
-      if (reminder.triggerAt >= Date.now() + MIN_DELAY_MS) {
+      if (isUpcoming(reminder)) {
         await notifee.createTriggerNotification(
           toNotification(reminder, timeZone),
           {

@@ -15,9 +15,17 @@ export function createNotifeeModule() {
     createChannel: jest.fn(async () => {}),
     getInitialNotification: jest.fn(async () => null),
     getTriggerNotifications: async () => entries,
-    cancelAllNotifications: jest.fn(async () => {
+    getTriggerNotificationIds: async () =>
+      entries.map(entry => entry.notification.id),
+    cancelDisplayedNotifications: jest.fn(async () => {}),
+    cancelAllNotificationsWithIds: jest.fn(
+      async (ids: Notification['id'][]) => {
+        entries = entries.filter(entry => !ids.includes(entry.notification.id));
+      },
+    ),
+    reset() {
       entries = [];
-    }),
+    },
     async createTriggerNotification(
       notification: Notification,
       trigger: TimestampTrigger,

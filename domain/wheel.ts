@@ -5,8 +5,6 @@ import type { Scenario, Skill } from './goal';
 export const WHEEL_SEGMENT_COUNT = 6;
 const TARGET_SKILL_SEGMENT_COUNT = 3;
 const RECENT_DRAW_COUNT = 7;
-/** A challenge of this many last draws ranks as one level further from the user's difficulty. */
-const REPEAT_PENALTY_DRAW_COUNT = 30;
 
 /** The largest prime below 2^26, so the square of a hash value is a safe integer. */
 const HASH_MODULUS = 67_108_859;
@@ -36,16 +34,13 @@ function rankChallenges(
     .sort((first, second) => (first.date < second.date ? -1 : 1))
     .map(draw => draw.challengeId);
   const recentIds = drawnIds.slice(-RECENT_DRAW_COUNT);
-  const penalisedIds = drawnIds.slice(-REPEAT_PENALTY_DRAW_COUNT);
   const lastDrawIndexById = new Map(drawnIds.map((id, index) => [id, index]));
 
   return challenges
     .map(challenge => ({
       challenge,
       recencyPenalty: recentIds.includes(challenge.id) ? 1 : 0,
-      difficultyDistance:
-        Math.abs(challenge.difficulty - difficulty) +
-        (penalisedIds.includes(challenge.id) ? 1 : 0),
+      difficultyDistance: Math.abs(challenge.difficulty - difficulty),
       lastDrawIndex: lastDrawIndexById.get(challenge.id) ?? -1,
       hash: hashText(seed + challenge.id),
     }))
@@ -62,7 +57,7 @@ function rankChallenges(
 /**
  * Returns the wheel's distinct challenges. In order of priority: the user's scenarios,
  * no `proOnly` for a free user, at least three for the target skill, none of the last
- * 7 draws, nearest difficulty (with the repeat penalty), least recently drawn.
+ * 7 draws, nearest difficulty, least recently drawn.
  */
 export function selectWheelChallenges(
   catalogue: readonly Challenge[],

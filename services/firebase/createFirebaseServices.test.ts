@@ -1,15 +1,16 @@
 import { deleteApp, initializeApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
-import { URL as ReactNativeUrl } from 'react-native/Libraries/Blob/URL';
 
 import { createFirebaseServices } from './createFirebaseServices';
+
+// React Native installs this class as a global on a phone, but not under Jest.
+global.URL = jest.requireActual('react-native/Libraries/Blob/URL').URL;
 
 const app = initializeApp({ apiKey: 'key', projectId: 'demo-spoke' });
 
 afterAll(() => deleteApp(app));
 
 it("sends a callable to the project's host with React Native's URL class", async () => {
-  global.URL = ReactNativeUrl;
   global.fetch = jest.fn(async () => Response.json({ result: {} }));
   const { api } = createFirebaseServices({
     app,

@@ -152,6 +152,17 @@ describe("yesterday's session", () => {
     expect(await screen.findByText('Filler words')).toBeVisible();
   });
 
+  it('is no longer offered after it was opened', async () => {
+    const { user } = await renderHome({
+      sessions: [createQueuedSession({ date })],
+    });
+    await user.press(
+      await screen.findByRole('button', { name: 'Read my feedback' }),
+    );
+    await user.press(screen.getByRole('button', { name: 'Close' }));
+    expect(screen.queryByText('Your feedback is ready')).toBeNull();
+  });
+
   it('is reported when it is rejected today', async () => {
     const receivedAt = Date.parse('2027-01-14T09:00:00Z');
     await renderHome({

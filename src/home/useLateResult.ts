@@ -1,25 +1,39 @@
+import { useState } from 'react';
+
 import { isPendingSession, type Session } from 'domain/session';
 import { toCalendarDate } from 'domain/timeZone';
 import { useAccountState } from 'hooks/useAccount';
+import { useAppNavigation } from 'navigation/useAppNavigation';
+import type { AccountState } from 'store/AccountState';
 import { selectSessionsNewestFirst } from 'store/selectors';
 
-/**
- * Returns the newest session if it has an earlier date and got its result today, as
- * after an offline day. The Today panel does not show such a session.
- */
-export function useLateResult(): Session | undefined {
-  const session = useAccountState(state => selectSessionsNewestFirst(state)[0]);
-  const today = useAccountState(state => state.today);
-  const timeZone = useAccountState(state => state.user.timezone);
-
-  if (
-    !session?.receivedAt ||
-    session.date >= today ||
-    isPendingSession(session)
-  ) {
+/** Returns the newest session if it was saved on an earlier day and got its result today. */
+function selectLateSession(state: AccountState): Session | undefined {
+  const { today, user } = state;
+  const [session] = selectSessionsNewestFirst(state);
+  if (!session?.receivedAt || isPendingSession(session)) {
     return undefined;
   }
-  return toCalendarDate(session.receivedAt, timeZone) === today
-    ? session
-    : undefined;
+  const isLate =
+    toCalendarDate(session.createdAt, user.timezone) < today &&
+    toCalendarDate(session.receivedAt, user.timezone) === today;
+  return isLate ? session : undefined;
+}
+
+/** Offers a result that the Today panel does not show, until the user opens it. */
+export function useLateResult() {
+  const navigation = useAppNavigation();
+  const session = useAccountState(selectLateSession);
+  const [openedSessionId, setOpenedSessionId] = useState<string>();
+
+  if (!session || session.id === openedSessionId) {
+    return null;
+  }
+  return {
+    session,
+    openResult() {
+      setOpenedSessionId(session.id);
+      navigation.navigate('Feedback', { sessionId: session.id });
+    },
+  };
 }

@@ -14,6 +14,9 @@ import { HistoryItem } from './HistoryItem';
 import { getRowAttributes } from './rowAttributes';
 import { useSessionDeletion } from './useSessionDeletion';
 
+/** Touches wait while a batch renders, and the default of 10 rows takes as long as opening the screen. */
+const ROWS_PER_BATCH = 3;
+
 export function HistoryScreen() {
   const { t } = useTranslation('history');
   const paddingBottom = useBottomInset();
@@ -37,6 +40,7 @@ export function HistoryScreen() {
             {...getRowAttributes(sessions, index)}
           />
         )}
+        maxToRenderPerBatch={ROWS_PER_BATCH}
         windowSize={5}
         ListHeaderComponent={
           <Text role="heading" variant="display">

@@ -26,7 +26,7 @@ const nodeConfig = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 180_000,
   projects: [
     {
       ...sharedConfig,

@@ -8,7 +8,7 @@ import { Icon, type IconComponent } from './Icon';
 
 const ICON_SIZE_RATIO = 0.46;
 
-export interface IconTileProps {
+interface IconTileProps {
   icon: IconComponent;
   tone?: SurfaceTone;
   size?: number;

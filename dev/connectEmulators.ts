@@ -10,7 +10,7 @@ import {
 
 import { DEV_PROJECT_ID, getLoopbackUrl, LOOPBACK_HOST, PORTS } from './ports';
 
-export interface EmulatorOptions extends Pick<
+interface EmulatorOptions extends Pick<
   FirebaseServicesOptions,
   'persistence' | 'uploadTransport'
 > {
@@ -19,7 +19,7 @@ export interface EmulatorOptions extends Pick<
   functionsPort?: number;
 }
 
-export interface EmulatorServices extends FirebaseServices {
+interface EmulatorServices extends FirebaseServices {
   close(): Promise<void>;
 }
 

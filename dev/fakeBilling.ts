@@ -22,7 +22,7 @@ export const STORE_OUTCOMES = [
 ] as const;
 export type StoreOutcome = (typeof STORE_OUTCOMES)[number];
 
-export interface FakeBilling extends Billing {
+interface FakeBilling extends Billing {
   /** Sets the store account's subscription. An account that did not buy it gets it through Restore. */
   setStatus(status: StoreStatus): void;
   /** Also resumes the calls that are `stalled`. */

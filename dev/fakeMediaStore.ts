@@ -12,7 +12,7 @@ import { createTempDirectory, removeDirectory } from './tempDirectory';
 /** In order of preference. */
 const REPLAY_KINDS: MediaKind[] = ['video', 'audio'];
 
-export interface FakeMediaStore extends MediaStore {
+interface FakeMediaStore extends MediaStore {
   /** Removes the temporary directory. */
   close(): Promise<void>;
 }

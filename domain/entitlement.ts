@@ -1,4 +1,5 @@
 import { type EpochMs, MS_PER_DAY } from './calendar';
+import { type Feedback, removeProFields } from './feedback';
 import type { Session } from './session';
 import { toCalendarDate } from './timeZone';
 import type { Profile, ProStatus, Subscription } from './user';
@@ -7,7 +8,7 @@ import type { Profile, ProStatus, Subscription } from './user';
 export type ProFeature =
   'feedbackDetail' | 'extraPractice' | 'trends' | 'replay' | 'proChallenges';
 
-export const FREE_SESSIONS_PER_DATE = 1;
+const FREE_SESSIONS_PER_DATE = 1;
 export const PRO_SESSIONS_PER_DATE = 20;
 const QUEUED_SESSION_GRACE_MS = 7 * MS_PER_DAY;
 
@@ -47,6 +48,18 @@ export function isProSession(
       session.createdAt < proExpiresAt &&
       (session.receivedAt ?? now) < proExpiresAt + QUEUED_SESSION_GRACE_MS)
   );
+}
+
+/** Returns `feedback` without the Pro fields that `subscription` does not cover. */
+export function redactFeedback(
+  feedback: Feedback,
+  subscription: Subscription,
+  session: SessionTimes,
+  now: EpochMs,
+): Feedback {
+  return isProSession(subscription, session, now)
+    ? feedback
+    : removeProFields(feedback);
 }
 
 /** Gates local and remote replay. A session dated or recorded today is free. */

@@ -1,3 +1,4 @@
+import { roundToHundredths } from './rounding';
 import type { Scores } from './scores';
 
 export const MIN_PAUSE_SEC = 1;
@@ -96,5 +97,5 @@ export function removeProFields(feedback: Feedback): Feedback {
 
 export function isLongPause({ startSec, endSec }: TimeRange): boolean {
   // Times have 10 ms resolution; rounding removes the floating-point error of the subtraction.
-  return Math.round((endSec - startSec) * 100) / 100 >= LONG_PAUSE_SEC;
+  return roundToHundredths(endSec - startSec) >= LONG_PAUSE_SEC;
 }

@@ -1,4 +1,5 @@
 import type { PaceSample, TimeRange } from './feedback';
+import { roundToHundredths } from './rounding';
 
 export type PaceBand = 'slow' | 'good' | 'rushing';
 
@@ -44,7 +45,7 @@ export function calculatePaceSamples(
   const windowCount = Math.ceil(Math.round(durationSec) / MAX_WINDOW_SEC);
   const windowSec = durationSec / windowCount;
   const getBoundarySec = (index: number) =>
-    Math.round(index * windowSec * 100) / 100;
+    roundToHundredths(index * windowSec);
 
   return Array.from({ length: windowCount }, (_, index) => {
     const startSec = getBoundarySec(index);

@@ -3,7 +3,7 @@ import type { Session } from './session';
 
 export type RecordingAccess = 'allowed' | 'pro_required' | 'limit_reached';
 
-export interface RecordingRequest {
+interface RecordingRequest {
   isPro: boolean;
   /** The sessions of the recording's date. */
   sessions: readonly Session[];

@@ -10,7 +10,7 @@ import { toCalendarDate, toInstant } from './timeZone';
 /** Below the platforms' limits on pending notifications: 64 on iOS and 50 on Android. */
 const SCHEDULED_DAY_COUNT = 30;
 
-export interface ReminderOptions {
+interface ReminderOptions {
   reminderTime: TimeOfDay;
   timeZone: string;
   now: EpochMs;

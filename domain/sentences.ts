@@ -1,4 +1,5 @@
 import type { TimeRange, WordRange } from './feedback';
+import { roundToHundredths } from './rounding';
 import type { Token } from './words';
 
 /** A longer sentence is split as unpunctuated text is. */
@@ -35,7 +36,7 @@ export function getPauseBeforeSec(
   const previousWord = wordTimings[index - 1];
   const word = wordTimings[index];
   return previousWord && word
-    ? Math.round((word.startSec - previousWord.endSec) * 100) / 100
+    ? roundToHundredths(word.startSec - previousWord.endSec)
     : 0;
 }
 

@@ -9,7 +9,7 @@ const RECENT_DRAW_COUNT = 7;
 /** The largest prime below 2^26, so the square of a hash value is a safe integer. */
 const HASH_MODULUS = 67_108_859;
 
-export interface WheelOptions {
+interface WheelOptions {
   scenarios: readonly Scenario[];
   isPro: boolean;
   targetSkill: Skill;

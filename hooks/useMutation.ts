@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 
-export type MutationResult<Value> =
+type MutationResult<Value> =
   { status: 'succeeded'; value: Value } | { status: 'failed' };
 
-/** `runMutation` never rejects: it reports a failure and shows `failureMessage` in a toast. */
+/** `runMutation` never rejects: it reports a failure and shows a toast. */
 export function useMutation() {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
@@ -17,14 +17,13 @@ export function useMutation() {
   const runMutation = useCallback(
     async <Value>(
       mutate: () => Promise<Value>,
-      failureMessage: string = t('saveFailed'),
     ): Promise<MutationResult<Value>> => {
       setPendingCount(count => count + 1);
       try {
         return { status: 'succeeded', value: await mutate() };
       } catch (error) {
         crashReporter.captureError(error);
-        showToast({ message: failureMessage, tone: 'danger' });
+        showToast({ message: t('saveFailed'), tone: 'danger' });
         return { status: 'failed' };
       } finally {
         setPendingCount(count => count - 1);

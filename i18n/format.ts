@@ -17,7 +17,7 @@ const DATE_FORMATS = {
   weekdayShort: 'ddd',
 };
 
-export type DateStyle = keyof typeof DATE_FORMATS;
+type DateStyle = keyof typeof DATE_FORMATS;
 
 const MINUS_SIGN = '\u2212';
 

@@ -10,13 +10,12 @@ import { Text } from 'components/Text';
 import { Touchable } from 'components/Touchable';
 import { radii } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
+import { MAX_SINGLE_ROW_FONT_SCALE } from 'constants/theme/typography';
 import { useThemedStyles } from 'hooks/useTheme';
 
 import type { TabParamList } from './routes';
 
 const ICONS = { Home: House, Index: Radar, History, Settings };
-/** The largest scale at which four labels fit a 320-point screen. */
-const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface TabBarItemProps {
   name: keyof TabParamList;
@@ -44,7 +43,7 @@ export function TabBarItem({ name, isSelected, onPress }: TabBarItemProps) {
         variant="micro"
         weight="semibold"
         tone={tone}
-        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_SINGLE_ROW_FONT_SCALE}
       >
         {label}
       </Text>

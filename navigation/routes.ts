@@ -24,7 +24,7 @@ export interface ReplayParams {
   startSec?: number;
 }
 
-export type PaywallDestination =
+type PaywallDestination =
   | { name: 'Record'; params: RecordParams }
   | { name: 'Replay'; params: ReplayParams };
 

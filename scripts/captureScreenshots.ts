@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
-import { mkdirSync, mkdtempSync } from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
+import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
+
+import { createTempDirectory } from 'dev/tempDirectory';
 
 import { SCREENSHOT_DIRECTORY } from '../e2e/harness/captureVariants';
 import { writeContactSheets } from '../e2e/harness/writeContactSheets';
@@ -27,7 +27,7 @@ async function captureScreenshots(): Promise<void> {
       // Playwright matches against "<file name> <state name>".
       `--grep=\\.ts ${prefixPattern}`,
       // Playwright empties its output directory, so concurrent runs need one each.
-      `--output=${mkdtempSync(path.join(os.tmpdir(), 'spoke-screenshots-'))}`,
+      `--output=${createTempDirectory('screenshots')}`,
       `--workers=${values.workers}`,
     ],
     { stdio: 'inherit' },

@@ -18,7 +18,7 @@ interface CloseOptions {
 }
 
 /** Opens and closes accounts. At most one is open, and only that one does background work. */
-export interface AccountLifecycle {
+interface AccountLifecycle {
   store: StoreApi<AppState>;
   openLastAccount(): Promise<void>;
   /** Opens the stored data of the user in `initialData`, or `initialData` when there is none. */

@@ -1,58 +1,14 @@
-import {
-  createFailedSession,
-  createQueuedSession,
-  createScoredSession,
-} from 'dev/seed/sessions';
+import { createScoredSession } from 'dev/seed/sessions';
 import { launchSignedInPhone } from 'dev/testing/launchPhone';
 
 import {
   selectPendingUploadCount,
   selectRecordingAccess,
-  selectSessionPhase,
   selectSessionsOfDate,
 } from './selectors';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());
-
-describe('selectSessionPhase', () => {
-  const onlineState = {
-    user: { aiConsentAt: 1 },
-    isOnline: true,
-    isServerUnreachable: false,
-  };
-
-  it.each([
-    ['uploading', 'online', {}],
-    ['offline', 'without a connection', { isOnline: false }],
-    [
-      'offline',
-      'while the server is unreachable',
-      { isServerUnreachable: true },
-    ],
-    ['consent_required', 'without consent', { user: { aiConsentAt: null } }],
-  ])(
-    'returns %s for a queued session %s',
-    (expectedPhase, _description, changes) => {
-      expect(
-        selectSessionPhase(
-          { ...onlineState, ...changes },
-          createQueuedSession(),
-        ),
-      ).toBe(expectedPhase);
-    },
-  );
-
-  it.each([
-    ['rejected', 'no_speech'],
-    ['unscored', 'quota_exceeded'],
-    ['failed', 'ai_unavailable'],
-  ])('returns %s for the failure %s', (expectedPhase, reason) => {
-    expect(selectSessionPhase(onlineState, createFailedSession(reason))).toBe(
-      expectedPhase,
-    );
-  });
-});
 
 it('selects the sessions of one date, newest first', () => {
   const sessions = {

@@ -9,9 +9,7 @@ import {
 import {
   compareSessions,
   isPendingSession,
-  isRejectionReason,
   isScoredSession,
-  isUnscoredReason,
   type Session,
 } from 'domain/session';
 import { findBiggestOpportunity, findTargetSkill } from 'domain/speakingIndex';
@@ -52,42 +50,8 @@ export function selectCountedSession(
   return selectSessionsOfDate(state, date).filter(isScoredSession).at(-1);
 }
 
-/** What a screen shows for a session. */
-export type SessionPhase =
-  | 'consent_required'
-  /** Queued, with no connection to the server. */
-  | 'offline'
-  /** Queued or uploading. */
-  | 'uploading'
-  | 'analysing'
-  | 'scored'
-  /** `failureReason` is a RejectionReason: only a retake helps. */
-  | 'rejected'
-  /** The plan does not cover the session: "Saved, not scored". */
-  | 'unscored'
-  /** A retry can succeed. */
-  | 'failed';
-
-export function selectSessionPhase(
-  state: AccountState,
-  { status, failureReason }: Session,
-): SessionPhase {
-  if (status === 'scored') {
-    return 'scored';
-  }
-  if (status === 'failed') {
-    if (isRejectionReason(failureReason)) {
-      return 'rejected';
-    }
-    return isUnscoredReason(failureReason) ? 'unscored' : 'failed';
-  }
-  if (state.user.aiConsentAt === null) {
-    return 'consent_required';
-  }
-  if (!state.isOnline || (status === 'recorded' && state.isServerUnreachable)) {
-    return 'offline';
-  }
-  return status === 'analysing' ? 'analysing' : 'uploading';
+export function selectHasConsent({ user }: AccountState): boolean {
+  return user.aiConsentAt !== null;
 }
 
 export function selectIsTodayCompleted({
@@ -171,7 +135,7 @@ export function selectPendingUploadCount({
   ).length;
 }
 
-export function hasUnsentChanges({ outbox }: AccountState): boolean {
+export function selectHasUnsentChanges({ outbox }: AccountState): boolean {
   return Object.values(outbox).some(changes => Object.keys(changes).length > 0);
 }
 
@@ -180,6 +144,6 @@ export function selectHasPendingWork(state: AccountState): boolean {
   return (
     state.draft !== null ||
     selectPendingUploadCount(state) > 0 ||
-    hasUnsentChanges(state)
+    selectHasUnsentChanges(state)
   );
 }

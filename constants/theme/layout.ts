@@ -5,7 +5,6 @@ export const spacing = {
   md: 12,
   lg: 16,
   xl: 20,
-  xxl: 28,
 } as const;
 
 export const radii = { tile: 12, card: 16, panel: 24, pill: 999 } as const;

@@ -48,3 +48,5 @@ export type TextVariant = keyof typeof typography;
 export const MAX_FONT_SCALE = 2;
 /** For `display`, `title` and `figure`, whose words must fit a 320-point screen. */
 export const MAX_LARGE_TEXT_FONT_SCALE = 1.5;
+/** For a row of labels that cannot wrap, such as the tab bar, on a 320-point screen. */
+export const MAX_SINGLE_ROW_FONT_SCALE = 1.3;

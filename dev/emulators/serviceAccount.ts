@@ -4,7 +4,7 @@ import { generateKeyPairSync } from 'node:crypto';
 
 import { DEV_PROJECT_ID } from '../ports';
 
-export interface ServiceAccount {
+interface ServiceAccount {
   clientEmail: string;
   privateKey: string;
 }

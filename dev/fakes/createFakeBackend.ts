@@ -19,7 +19,7 @@ export interface Upload extends UploadOptions {
   file: MediaFile;
 }
 
-export interface FakeBackend {
+interface FakeBackend {
   api: Api & Endpoints;
   mediaStore: MediaStore & { upload: FakeEndpoint<Upload, void> };
 }

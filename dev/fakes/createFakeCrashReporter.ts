@@ -1,6 +1,6 @@
 import type { CrashReporter } from 'services/crashReporter/CrashReporter';
 
-export interface FakeCrashReporter extends CrashReporter {
+interface FakeCrashReporter extends CrashReporter {
   errors: unknown[];
 }
 

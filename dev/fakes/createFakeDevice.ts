@@ -4,7 +4,7 @@ import { createEmitter } from './createEmitter';
 
 export const DEFAULT_TIME_ZONE = 'Europe/London';
 
-export interface FakeDevice extends Device {
+interface FakeDevice extends Device {
   /** Every triggered haptic, oldest first. */
   haptics: HapticKind[];
   isKeptAwake(): boolean;

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from 'services/keyValueStorage/KeyValueStorage';
 
-export interface FakeKeyValueStorage extends KeyValueStorage {
+interface FakeKeyValueStorage extends KeyValueStorage {
   entries: Map<string, string>;
   /** Reads reject with `error` until it is set to null. */
   setReadError(error: Error | null): void;

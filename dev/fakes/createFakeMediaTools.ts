@@ -3,7 +3,7 @@ import type { MediaTools } from 'services/mediaTools/MediaTools';
 
 import type { FakeFileSystem } from './createFakeFileSystem';
 
-export interface FakeMediaTools extends MediaTools {
+interface FakeMediaTools extends MediaTools {
   /** `extractAudio` rejects with `error` until it is set to null. */
   setExtractionError(error: Error | null): void;
 }

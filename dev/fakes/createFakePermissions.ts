@@ -7,7 +7,7 @@ import type {
 type PromptResponse = 'granted' | 'denied';
 
 /** Every permission starts as `undetermined`, and its prompt is answered with `granted`. */
-export interface FakePermissions extends Permissions {
+interface FakePermissions extends Permissions {
   setStatus(name: PermissionName, status: PermissionStatus): void;
   setPromptResponse(name: PermissionName, response: PromptResponse): void;
   getSettingsOpenCount(): number;

@@ -5,7 +5,7 @@ import type { Player, PlayerViewProps } from 'services/player/Player';
 import { createPropsProbe } from './createPropsProbe';
 
 /** A mounted player loads at once, and makes progress only through `playTo`. */
-export interface FakePlayer extends Player {
+interface FakePlayer extends Player {
   /** Null while no player is mounted. */
   getProps(): PlayerViewProps | null;
   /** The argument of every `seekTo` call, oldest first. */
@@ -13,15 +13,12 @@ export interface FakePlayer extends Player {
   playTo(positionSec: number): void;
   playToEnd(): void;
   fail(error: Error): void;
-  /** Delays `onLoad` until the returned function is called. */
-  holdLoad(): () => void;
 }
 
 export function createFakePlayer(): FakePlayer {
   const { useProbe, getProps, requireProps } =
     createPropsProbe<PlayerViewProps>('PlayerView');
   const seekPositions: number[] = [];
-  let isLoadHeld = false;
 
   function PlayerView(props: PlayerViewProps) {
     useProbe(props);
@@ -31,9 +28,7 @@ export function createFakePlayer(): FakePlayer {
       },
     }));
     useEffect(() => {
-      if (!isLoadHeld) {
-        requireProps().onLoad();
-      }
+      requireProps().onLoad();
     }, [props.uri]);
     return null;
   }
@@ -45,12 +40,5 @@ export function createFakePlayer(): FakePlayer {
     playTo: positionSec => requireProps().onProgress(positionSec),
     playToEnd: () => requireProps().onEnd(),
     fail: error => requireProps().onError(error),
-    holdLoad() {
-      isLoadHeld = true;
-      return () => {
-        isLoadHeld = false;
-        getProps()?.onLoad();
-      };
-    },
   };
 }

@@ -11,7 +11,7 @@ import { createDeferred, type Deferred } from './createDeferred';
 import type { FakeFileSystem } from './createFakeFileSystem';
 
 /** A recording makes progress only through `advanceBy`. */
-export interface FakeRecorder extends Recorder {
+interface FakeRecorder extends Recorder {
   isRecording(): boolean;
   isCameraMounted(): boolean;
   /** Reports progress once, and ends the recording if it reaches `maxDurationSec`. */

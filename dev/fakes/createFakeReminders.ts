@@ -8,17 +8,14 @@ import type {
 import { createEmitter } from './createEmitter';
 import { createPropsProbe } from './createPropsProbe';
 
-export interface FakeReminders extends Reminders {
+interface FakeReminders extends Reminders {
   getSchedule(): Reminder[];
   pressReminder(): void;
-  /** Null while the time picker is not mounted. */
-  getPickerValue(): TimeOfDay | null;
   pickTime(value: TimeOfDay): void;
-  closePicker(): void;
 }
 
 export function createFakeReminders(): FakeReminders {
-  const { useProbe, getProps, requireProps } =
+  const { useProbe, requireProps } =
     createPropsProbe<TimePickerProps>('TimePicker');
   const presses = createEmitter();
   let schedule: Reminder[] = [];
@@ -37,8 +34,6 @@ export function createFakeReminders(): FakeReminders {
 
     getSchedule: () => schedule,
     pressReminder: () => presses.emit(),
-    getPickerValue: () => getProps()?.value ?? null,
     pickTime: value => requireProps().onChange(value),
-    closePicker: () => requireProps().onClose(),
   };
 }

@@ -25,37 +25,33 @@ const sourceSchema = z.union(
 
 /** Serves the requests of sampleClient.ts. */
 export function createSampleRouter(aiServer: AiServer): Router {
-  return Router()
-    .get('/', (_, response) => {
-      response.json(SAMPLES);
-    })
-    .post(
-      '/recordings',
-      multer().single('recording'),
-      async (request, response) => {
-        const { data, error } = optionsSchema
-          .and(sourceSchema)
-          .safeParse({ ...request.body, recording: request.file?.buffer });
-        if (error) {
-          response.status(400).json({ error: z.prettifyError(error) });
-          return;
-        }
-        const sample =
-          'sampleId' in data
-            ? loadSample(data.sampleId)
-            : await importSample(data.recording, data.transcript);
-        if (!sample) {
-          response
-            .status(400)
-            .json({ error: 'The recording is damaged or has no audio track.' });
-          return;
-        }
-        const { bytes, durationSec } = await cutSample(sample, data, aiServer);
+  return Router().post(
+    '/recordings',
+    multer().single('recording'),
+    async (request, response) => {
+      const { data, error } = optionsSchema
+        .and(sourceSchema)
+        .safeParse({ ...request.body, recording: request.file?.buffer });
+      if (error) {
+        response.status(400).json({ error: z.prettifyError(error) });
+        return;
+      }
+      const sample =
+        'sampleId' in data
+          ? loadSample(data.sampleId)
+          : await importSample(data.recording, data.transcript);
+      if (!sample) {
         response
-          .set('Access-Control-Expose-Headers', DURATION_HEADER)
-          .set(DURATION_HEADER, String(durationSec))
-          .type(`${data.kind}/webm`)
-          .send(bytes);
-      },
-    );
+          .status(400)
+          .json({ error: 'The recording is damaged or has no audio track.' });
+        return;
+      }
+      const { bytes, durationSec } = await cutSample(sample, data, aiServer);
+      response
+        .set('Access-Control-Expose-Headers', DURATION_HEADER)
+        .set(DURATION_HEADER, String(durationSec))
+        .type(`${data.kind}/webm`)
+        .send(bytes);
+    },
+  );
 }

@@ -1,14 +1,9 @@
 import type { MediaKind } from 'domain/media';
 
-import { DURATION_HEADER, type SAMPLES } from './catalogue';
+import { DURATION_HEADER } from './catalogue';
 
-export type SampleSource =
+type SampleSource =
   { sampleId: string } | { recording: Blob; transcript: string };
-
-export async function listSamples(controlUrl: string): Promise<typeof SAMPLES> {
-  const response = await fetch(`${controlUrl}/samples`);
-  return response.json();
-}
 
 /** Returns a WebM recording of at most `durationSec`, whose transcript the fake AI server knows. */
 export async function fetchSampleRecording(

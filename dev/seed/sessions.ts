@@ -25,7 +25,7 @@ const UPLOAD_DELAY_MS = 5 * MS_PER_SECOND;
 
 type SessionOptions = Partial<SessionMetadata & Pick<Session, 'receivedAt'>>;
 
-export interface ScoredSessionOptions extends SessionOptions {
+interface ScoredSessionOptions extends SessionOptions {
   scores?: Partial<Scores>;
   fillerTotal?: number;
 }

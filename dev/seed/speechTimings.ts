@@ -3,15 +3,12 @@ import {
   type TimeRange,
   type WordTiming,
 } from 'domain/feedback';
+import { roundToHundredths } from 'domain/rounding';
 
 import type { Random } from './createRandom';
 
 const EDGE_SILENCE_SEC = 0.6;
 const PEAK_COUNT = 200;
-
-function roundToHundredths(value: number): number {
-  return Math.round(value * 100) / 100;
-}
 
 function createGapSec(word: string, random: Random): number {
   if (/[.?]$/.test(word)) {

@@ -2,6 +2,7 @@ import type { MediaKind } from 'domain/media';
 import type { AppServices } from 'services/AppServices';
 import type { Account } from 'store/Account';
 import type { Draft } from 'store/AccountState';
+import type { AppStore } from 'store/AppStore';
 import { createAppStore } from 'store/createAppStore';
 import { selectWheelSegments } from 'store/selectors';
 
@@ -9,19 +10,23 @@ export interface RunningAccount extends Account {
   stopBackgroundWork(): void;
 }
 
-/** Opens the account that `services` has stored and starts its background work, without a UI. */
-export async function launchAccount(
-  services: AppServices,
-): Promise<RunningAccount> {
-  const { store, actions } = createAppStore(services);
-  await actions.loadAccount();
+export function getSignedInAccount({ store }: AppStore): Account {
   const state = store.getState();
   if (state.status !== 'signed_in') {
     throw new Error(`status must be signed_in, got ${state.status}`);
   }
+  return state.account;
+}
+
+/** Opens the account that `services` has stored and starts its background work, without a UI. */
+export async function launchAccount(
+  services: AppServices,
+): Promise<RunningAccount> {
+  const appStore = createAppStore(services);
+  await appStore.actions.loadAccount();
   return {
-    ...state.account,
-    stopBackgroundWork: actions.startBackgroundWork(),
+    ...getSignedInAccount(appStore),
+    stopBackgroundWork: appStore.actions.startBackgroundWork(),
   };
 }
 

@@ -6,9 +6,10 @@ import { SIGN_IN_CODE } from 'dev/fakes/server/createSignInHandlers';
 import { signInToAccount } from 'dev/fakes/signInToAccount';
 import { createSeedAccount, DEFAULT_EMAIL } from 'dev/seed/createSeedAccount';
 import type { MediaKind } from 'domain/media';
-import type { Account } from 'store/Account';
 import { createAppStore } from 'store/createAppStore';
 import { selectWheelSegments } from 'store/selectors';
+
+import { getSignedInAccount } from './accountSteps';
 
 interface RecordingOptions {
   mediaKind?: MediaKind;
@@ -32,13 +33,7 @@ export async function launchPhone(
   const stopBackgroundWork = app.actions.startBackgroundWork();
   await flushPromises();
 
-  function getAccount(): Account {
-    const appState = app.store.getState();
-    if (appState.status !== 'signed_in') {
-      throw new Error(`status must be signed_in, got ${appState.status}`);
-    }
-    return appState.account;
-  }
+  const getAccount = () => getSignedInAccount(app);
 
   async function spinWheel() {
     const { store, actions } = getAccount();

@@ -9,7 +9,7 @@ import type { SeedAccount } from 'dev/seed/createSeedAccount';
 
 import { App } from '../../App';
 
-export interface RenderAppOptions {
+interface RenderAppOptions {
   /** Without it the app starts from what `services` has stored: signed out, for new services. */
   account?: SeedAccount;
   services?: FakeServices;

@@ -4,14 +4,18 @@ import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../backend/directories';
 
+// Resolved from react-native, which pins the compiler that matches its Hermes runtime.
+const HERMES_MANIFEST_PATH = require.resolve('hermes-compiler/package.json', {
+  paths: [require.resolve('react-native')],
+});
 const HERMES_COMPILER_PATH = path.join(
-  path.dirname(require.resolve('hermes-compiler/package.json')),
+  path.dirname(HERMES_MANIFEST_PATH),
   'hermesc',
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
   'hermesc',
 );
 
-export interface AppBundle {
+interface AppBundle {
   bundlePath: string;
   bytecodePath: string;
   sourcePaths: string[];

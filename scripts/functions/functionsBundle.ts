@@ -11,7 +11,7 @@ import {
   ROOT_DIRECTORY,
 } from '../backend/directories';
 
-export interface FunctionsBundle {
+interface FunctionsBundle {
   entryPath: string;
   /** Under functions/, so that the bundle resolves packages from functions/node_modules. */
   outputDirectory: string;

@@ -21,8 +21,8 @@ const moduleNames = listMatches(
 
 let outputDirectory;
 
-beforeAll(async () => {
-  outputDirectory = await createTempDirectory('codegen');
+beforeAll(() => {
+  outputDirectory = createTempDirectory('codegen');
   execFileSync(
     'node_modules/.bin/react-native',
     ['codegen', '--platform', 'all', '--outputPath', outputDirectory],

@@ -15,7 +15,7 @@ const releaseConfigSchema = z.object({
   legalUrls: z.object({ terms: httpsUrlSchema, privacy: httpsUrlSchema }),
 });
 
-export type ReleaseConfig = z.infer<typeof releaseConfigSchema>;
+type ReleaseConfig = z.infer<typeof releaseConfigSchema>;
 
 /** Throws one error that names every missing or invalid value. */
 export function parseReleaseConfig(config: unknown): ReleaseConfig {

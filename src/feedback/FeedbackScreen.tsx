@@ -5,7 +5,7 @@ import { StateView } from 'components/StateView';
 import { isScoredSession } from 'domain/session';
 import { useAccountState } from 'hooks/useAccount';
 import type { ScreenProps } from 'navigation/routes';
-import { selectSessionPhase } from 'store/selectors';
+import { selectSessionPhase } from 'store/sessionPhase';
 
 import { AnalysisProgress } from './AnalysisProgress';
 import { FeedbackLayout } from './FeedbackLayout';

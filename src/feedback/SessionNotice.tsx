@@ -13,7 +13,7 @@ import type { IconComponent } from 'components/Icon';
 import { StateView } from 'components/StateView';
 import type { Session } from 'domain/session';
 import { ConsentSheet } from 'src/record/ConsentSheet';
-import type { SessionPhase } from 'store/selectors';
+import type { SessionPhase } from 'store/sessionPhase';
 
 import { FeedbackLayout } from './FeedbackLayout';
 import { RetakeButton } from './RetakeButton';

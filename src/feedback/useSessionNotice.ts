@@ -7,7 +7,7 @@ import { useIsPro } from 'hooks/useIsPro';
 import { useMutation } from 'hooks/useMutation';
 import { useAppNavigation } from 'navigation/useAppNavigation';
 import { useReturnToRoot } from 'navigation/useReturnToRoot';
-import type { SessionPhase } from 'store/selectors';
+import type { SessionPhase } from 'store/sessionPhase';
 
 export type NoticeKind =
   FailureReason | 'limit_reached' | 'consent_required' | 'offline';

@@ -16,7 +16,7 @@ import {
   formatDuration,
   formatRelativeDay,
 } from 'i18n/format';
-import { selectSessionPhase } from 'store/selectors';
+import { selectSessionPhase } from 'store/sessionPhase';
 
 interface SessionRowProps {
   session: Session;

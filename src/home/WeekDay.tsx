@@ -5,6 +5,7 @@ import { CheckCircle } from 'components/CheckCircle';
 import { Text } from 'components/Text';
 import { radii, spacing } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
+import { MAX_SINGLE_ROW_FONT_SCALE } from 'constants/theme/typography';
 import type { CalendarDate } from 'domain/calendar';
 import { useAccountState } from 'hooks/useAccount';
 import { useThemedStyles } from 'hooks/useTheme';
@@ -12,7 +13,6 @@ import { formatDate } from 'i18n/format';
 import type { AccountState } from 'store/AccountState';
 
 const CIRCLE_SIZE = 32;
-const MAX_FONT_SCALE = 1.3;
 
 function selectDayStatus({ draws, today }: AccountState, date: CalendarDate) {
   if (date > today) {
@@ -39,7 +39,7 @@ export function WeekDay({ date }: { date: CalendarDate }) {
       <Text
         variant="caption"
         tone="secondary"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_SINGLE_ROW_FONT_SCALE}
       >
         {formatDate(date, 'weekday').charAt(0)}
       </Text>
@@ -51,7 +51,7 @@ export function WeekDay({ date }: { date: CalendarDate }) {
             variant="caption"
             weight="semibold"
             tone={status === 'today' ? 'primary' : 'basic'}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_SINGLE_ROW_FONT_SCALE}
           >
             {formatDate(date, 'day')}
           </Text>

@@ -4,12 +4,8 @@ import type { DailyDraw } from 'domain/draw';
 import type { Session } from 'domain/session';
 import { useAccountState } from 'hooks/useAccount';
 import type { AccountState } from 'store/AccountState';
-import {
-  selectCountedSession,
-  selectSessionPhase,
-  selectSessionsOfDate,
-  type SessionPhase,
-} from 'store/selectors';
+import { selectCountedSession, selectSessionsOfDate } from 'store/selectors';
+import { selectSessionPhase, type SessionPhase } from 'store/sessionPhase';
 
 export interface TodayPractice {
   /** `deleted`: the draw is completed, and its sessions were deleted. */

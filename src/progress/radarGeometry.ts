@@ -21,7 +21,7 @@ export const LABEL_POSITIONS: Record<Skill, { x: number; y: number }> = {
   charisma: { x: -127, y: -42 },
 };
 
-export function getScorePoint(skill: Skill, score: number) {
+function getScorePoint(skill: Skill, score: number) {
   return getPolarPoint(
     (RADIUS * score) / 100,
     (360 * SKILLS.indexOf(skill)) / SKILLS.length,

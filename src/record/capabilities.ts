@@ -6,7 +6,7 @@ import type {
 } from 'services/permissions/Permissions';
 import { MIN_FREE_BYTES } from 'services/recorder/Recorder';
 
-export interface Capabilities {
+interface Capabilities {
   microphone: PermissionStatus;
   /** `undetermined` until video is selected and the microphone is granted. */
   camera: PermissionStatus | 'missing';

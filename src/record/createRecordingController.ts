@@ -19,7 +19,7 @@ import type {
 
 const NO_PROGRESS: RecordingProgress = { elapsedSec: 0, level: 0 };
 
-export interface RecordingController {
+interface RecordingController {
   stateStore: StoreApi<RecordingState>;
   /** Separate from the state, because it changes 10 times a second. */
   progressStore: StoreApi<RecordingProgress>;

@@ -7,7 +7,7 @@ import { useAccount, useAccountState } from 'hooks/useAccount';
 import { useServices } from 'hooks/useServices';
 import type { RecordParams } from 'navigation/routes';
 import { useAppNavigation } from 'navigation/useAppNavigation';
-import { selectIsRetakeUnavailable } from 'store/selectors';
+import { selectHasConsent, selectIsRetakeUnavailable } from 'store/selectors';
 
 import { createRecordingController } from './createRecordingController';
 import { createFeedbackAction } from './feedbackAction';
@@ -28,7 +28,7 @@ export function useRecordScreen(params: RecordParams) {
   const state = useStore(stateStore);
   const [isForeground, setIsForeground] = useState(true);
   const isVisible = useIsFocused() && isForeground;
-  const hasConsent = useAccountState(({ user }) => user.aiConsentAt !== null);
+  const hasConsent = useAccountState(selectHasConsent);
   // A queued session can reach the server while its retake is being prepared.
   const isRetakeUnavailable = useAccountState(accountState => {
     const session =

@@ -17,6 +17,7 @@ import { useOpenUrl } from 'hooks/useOpenUrl';
 import { useServices } from 'hooks/useServices';
 import type { ScreenProps } from 'navigation/routes';
 import { ConsentSheet } from 'src/record/ConsentSheet';
+import { selectHasConsent } from 'store/selectors';
 
 import { SwitchRow } from './SwitchRow';
 
@@ -32,7 +33,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   const actions = useAccountActions();
   const { runMutation } = useMutation();
   const openUrl = useOpenUrl();
-  const hasConsent = useAccountState(state => state.user.aiConsentAt !== null);
+  const hasConsent = useAccountState(selectHasConsent);
   const [isConsentVisible, setIsConsentVisible] = useState(false);
 
   function handleConsentChange(isOn: boolean) {

@@ -1,8 +1,6 @@
 import type { AnalyseResponse } from 'domain/api';
-import { addRejectedSession } from 'domain/draw';
 import type { MediaKind } from 'domain/media';
 import {
-  isRejectionReason,
   type Session,
   sessionMetadataSchema,
   type SessionStatus,
@@ -11,14 +9,13 @@ import {
 import type { AccountContext } from '../account/AccountContext';
 import { cacheFeedback } from '../account/sessionContent';
 import {
-  changeDraw,
   changeRecording,
   changeSession,
   omitKeys,
-  removeSessions,
   requeueSession,
 } from '../account/stateChanges';
-import type { AccountState, LocalRecording } from '../AccountState';
+import type { LocalRecording } from '../AccountState';
+import { applyAnalysisResponse } from './applyAnalysisResponse';
 import { uploadFile } from './uploadFile';
 
 function setStatus(
@@ -134,38 +131,7 @@ async function requestAnalysis(
   return createLostMediaResponse(session);
 }
 
-function applyResult(state: AccountState, session: Session): AccountState {
-  const next = changeSession(state, session.id, session);
-  const draw = state.draws[session.date];
-  return draw && isRejectionReason(session.failureReason)
-    ? changeDraw(next, addRejectedSession(draw, session.id))
-    : next;
-}
-
-function applyResponse(
-  state: AccountState,
-  sessionId: string,
-  response: AnalyseResponse,
-): AccountState {
-  switch (response.status) {
-    case 'scored':
-    case 'failed':
-      return applyResult(state, response.session);
-    case 'in_progress':
-      return state;
-    case 'consent_required':
-      return requeueSession(state, sessionId);
-    case 'media_missing':
-      return requeueSession(
-        changeRecording(state, sessionId, { uploadedKinds: [] }),
-        sessionId,
-      );
-    case 'deleted':
-      return removeSessions(state, [sessionId]);
-  }
-}
-
-/** Takes one session from wherever it stopped through upload and analysis, and stores the result. */
+/** Resumes the upload and analysis of `session`, and stores the result. */
 export async function analyseSession(
   context: AccountContext,
   session: Session,
@@ -177,7 +143,7 @@ export async function analyseSession(
       await cacheFeedback(context, response.feedback);
     }
     await context.updateState(state => ({
-      ...applyResponse(state, session.id, response),
+      ...applyAnalysisResponse(state, session.id, response),
       isServerUnreachable: false,
     }));
     return response;

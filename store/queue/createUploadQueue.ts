@@ -4,7 +4,7 @@ import { MS_PER_SECOND } from 'domain/calendar';
 import type { AccountContext } from '../account/AccountContext';
 import { recordWorkerError } from '../account/recordWorkerError';
 import type { Worker } from '../account/Worker';
-import { hasUnsentChanges } from '../selectors';
+import { selectHasConsent, selectHasUnsentChanges } from '../selectors';
 import { analyseSession } from './analyseSession';
 import { createSerialTask } from './createSerialTask';
 import { getJobKey, type Job, listJobs } from './jobs';
@@ -27,8 +27,8 @@ export function createUploadQueue(
   let active: { job: Job; controller: AbortController } | null = null;
 
   function canRunJobs(): boolean {
-    const { isOnline, user } = store.getState();
-    return isStarted && isOnline && user.aiConsentAt !== null;
+    const state = store.getState();
+    return isStarted && state.isOnline && selectHasConsent(state);
   }
 
   function listDueJobs(): Job[] {
@@ -97,7 +97,7 @@ export function createUploadQueue(
 
   const runDueJobs = createSerialTask(async () => {
     while (listDueJobs().length > 0) {
-      if (hasUnsentChanges(store.getState())) {
+      if (selectHasUnsentChanges(store.getState())) {
         await syncWorker.run();
       }
       const [job] = listDueJobs();

@@ -3,10 +3,10 @@ import { createFeedback } from 'dev/seed/createFeedback';
 import { createScoredSession } from 'dev/seed/sessions';
 import type { AnalyseResponse, ApiRequest } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
-import { isValidPracticeDate } from 'domain/dateValidity';
 import { addRejectedSession } from 'domain/draw';
 import { getSessionQuota, isProSession } from 'domain/entitlement';
 import type { Feedback } from 'domain/feedback';
+import { findRefusalReason } from 'domain/refusalReason';
 import {
   createRecordedSession,
   type FailureReason,
@@ -15,7 +15,7 @@ import {
   type Session,
 } from 'domain/session';
 
-import { readVisibleFeedback } from './readResults';
+import { readRedactedFeedback } from './readResults';
 import { type ServerAccount, storeDraw, storeSession } from './ServerAccount';
 
 /** A failure, or the fields that replace those of the generated feedback. */
@@ -26,16 +26,13 @@ function findRefusal(
   session: Session,
   now: EpochMs,
 ): FailureReason | null {
-  const isPro = isProSession(user, session, now);
-  if (!isValidPracticeDate(session.date, user.createdAt, now)) {
-    return 'invalid_date';
-  }
-  if (findChallenge(session.challengeId)?.proOnly && !isPro) {
-    return 'pro_required';
-  }
-  return (scoredCounts.get(session.date) ?? 0) >= getSessionQuota(isPro)
-    ? 'quota_exceeded'
-    : null;
+  const challenge = findChallenge(session.challengeId) ?? { proOnly: false };
+  const quota = getSessionQuota(isProSession(user, session, now));
+  const isOverQuota = (scoredCounts.get(session.date) ?? 0) >= quota;
+  return (
+    findRefusalReason(user, session, challenge, now) ??
+    (isOverQuota ? 'quota_exceeded' : null)
+  );
 }
 
 function storeFailure(
@@ -83,7 +80,7 @@ function createResponse(
     ? {
         status: 'scored',
         session,
-        feedback: readVisibleFeedback(account, session, now),
+        feedback: readRedactedFeedback(account, session, now),
       }
     : { status: 'failed', session };
 }

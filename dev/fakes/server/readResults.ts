@@ -1,22 +1,20 @@
 import { createFeedback } from 'dev/seed/createFeedback';
 import type { DownloadUrlResponse, FeedbackResponse } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
-import { canReplaySession, isProSession } from 'domain/entitlement';
-import { type Feedback, removeProFields } from 'domain/feedback';
+import { canReplaySession, redactFeedback } from 'domain/entitlement';
+import type { Feedback } from 'domain/feedback';
 import { isScoredSession, type ScoredSession } from 'domain/session';
 
 import type { ServerAccount } from './ServerAccount';
 
 /** Returns the feedback without the Pro fields that the user has no right to. */
-export function readVisibleFeedback(
+export function readRedactedFeedback(
   account: ServerAccount,
   session: ScoredSession,
   now: EpochMs,
 ): Feedback {
   const feedback = account.feedback.get(session.id) ?? createFeedback(session);
-  return isProSession(account.user, session, now)
-    ? feedback
-    : removeProFields(feedback);
+  return redactFeedback(feedback, account.user, session, now);
 }
 
 export function getFeedback(
@@ -26,7 +24,7 @@ export function getFeedback(
 ): FeedbackResponse {
   const session = account.sessions.get(sessionId);
   return session && isScoredSession(session)
-    ? { status: 'found', feedback: readVisibleFeedback(account, session, now) }
+    ? { status: 'found', feedback: readRedactedFeedback(account, session, now) }
     : { status: 'not_found' };
 }
 

@@ -1,10 +1,9 @@
-import { mkdtempSync } from 'node:fs';
-import { rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { runFfmpeg } from 'dev/samples/runFfmpeg';
 import { getSamplePaths } from 'dev/samples/sample';
+import { createTempDirectory, removeDirectory } from 'dev/tempDirectory';
 
 /** The ffmpeg input arguments for `durationSec` of synthesised speech. */
 export function getSpeechInput(durationSec: number): string[] {
@@ -22,8 +21,8 @@ export function getGeneratorInput(
 
 /** Creates files in a directory that is removed after the test file. Each function returns the path. */
 export function setUpMediaFiles() {
-  const directory = mkdtempSync(path.join(tmpdir(), 'spoke-media-'));
-  afterAll(() => rm(directory, { recursive: true }));
+  const directory = createTempDirectory('media');
+  afterAll(() => removeDirectory(directory));
 
   return {
     async encodeFile(fileName: string, ...argumentGroups: string[][]) {

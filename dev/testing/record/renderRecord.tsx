@@ -15,6 +15,7 @@ import { createSpunDraw, DEFAULT_CHALLENGE_ID } from 'dev/seed/sessions';
 import type { RecordParams, StackParamList } from 'navigation/routes';
 import { createAppStore } from 'store/createAppStore';
 
+import { getSignedInAccount } from '../accountSteps';
 import { renderComponent } from '../renderComponent';
 import { RecordTestApp } from './RecordTestApp';
 
@@ -68,11 +69,7 @@ export async function launchRecord(
 ) {
   const appStore = createAppStore(services);
   await appStore.actions.loadAccount();
-  const appState = appStore.store.getState();
-  if (appState.status !== 'signed_in') {
-    throw new Error(`Expected status signed_in, got ${appState.status}`);
-  }
-  const { account } = appState;
+  const account = getSignedInAccount(appStore);
   const navigation = createNavigationContainerRef<StackParamList>();
   renderComponent(
     <RecordTestApp

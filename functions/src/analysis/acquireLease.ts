@@ -4,16 +4,13 @@ import { findChallenge } from 'content/catalogue';
 import type { AnalyseResponse } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
 import type { Challenge } from 'domain/challenge';
-import { isValidPracticeDate } from 'domain/dateValidity';
-import { isProSession } from 'domain/entitlement';
+import { findRefusalReason } from 'domain/refusalReason';
 import {
   createRecordedSession,
-  type FailureReason,
   isRejectionReason,
   type Session,
   type SessionMetadata,
 } from 'domain/session';
-import type { User } from 'domain/user';
 
 import type { AccountTransaction } from '../firestore/accountTransaction';
 import {
@@ -59,21 +56,6 @@ function getChallenge(challengeId: string): Challenge {
     );
   }
   return challenge;
-}
-
-function findRefusalReason(
-  user: User,
-  session: Session,
-  challenge: Challenge,
-  now: EpochMs,
-): FailureReason | null {
-  if (!isValidPracticeDate(session.date, user.createdAt, now)) {
-    return 'invalid_date';
-  }
-  if (challenge.proOnly && !isProSession(user, session, now)) {
-    return 'pro_required';
-  }
-  return null;
 }
 
 /** Takes the lease and reserves the quota, or returns the response that ends the call. */

@@ -1,13 +1,13 @@
 import type { AnalyseResponse } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
 import { addRejectedSession, createDraw } from 'domain/draw';
+import { redactFeedback } from 'domain/entitlement';
 import type { Feedback } from 'domain/feedback';
 import { isRejectionReason, type Session } from 'domain/session';
 
 import type { AccountTransaction } from '../firestore/accountTransaction';
 import { toDraw } from '../firestore/documents';
 import type { LeasedAnalysis } from './acquireLease';
-import { redactFeedback } from './getFeedback';
 import { IN_PROGRESS_RESPONSE, isLiveLease } from './lease';
 import { addUsage } from './quota';
 import type { AnalysisResult } from './RecordingAnalyser';

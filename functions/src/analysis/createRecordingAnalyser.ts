@@ -1,6 +1,7 @@
 import { logger } from 'firebase-functions/logger';
 import pLimit from 'p-limit';
 
+import { MS_PER_SECOND } from 'domain/calendar';
 import { splitWords } from 'domain/words';
 
 import type { AiService } from './ai/AiService';
@@ -107,7 +108,7 @@ export function createRecordingAnalyser({
         const timer = setTimeout(() => {
           controller.abort();
           resolve(createFailure('ai_unavailable', state));
-        }, ANALYSIS_TIMEOUT_SEC * 1000);
+        }, ANALYSIS_TIMEOUT_SEC * MS_PER_SECOND);
         runAnalysis(input, state)
           .finally(() => clearTimeout(timer))
           .then(resolve, reject);

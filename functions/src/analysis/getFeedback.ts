@@ -1,27 +1,14 @@
 import type { ApiRequest, FeedbackResponse } from 'domain/api';
 import type { EpochMs } from 'domain/calendar';
-import { isProSession } from 'domain/entitlement';
-import { type Feedback, removeProFields } from 'domain/feedback';
+import { redactFeedback } from 'domain/entitlement';
+import type { Feedback } from 'domain/feedback';
 import type { Session } from 'domain/session';
-import type { User } from 'domain/user';
 
 import {
   type AccountTransaction,
   runAccountTransaction,
 } from '../firestore/accountTransaction';
 import type { ServerServices } from '../ServerServices';
-
-/** Every Feedback in a response passes through this function. */
-export function redactFeedback(
-  feedback: Feedback,
-  user: User,
-  session: Session,
-  now: EpochMs,
-): Feedback {
-  return isProSession(user, session, now)
-    ? feedback
-    : removeProFields(feedback);
-}
 
 export async function readRedactedFeedback(
   { transaction, references, user }: AccountTransaction,

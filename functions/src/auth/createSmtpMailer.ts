@@ -5,7 +5,7 @@ import type { Mailer } from './Mailer';
 /** nodemailer's default timeouts are minutes long, and the user is waiting on the Sign-in screen. */
 const SMTP_TIMEOUT_MS = 15_000;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   /** `smtps://user:password@host` for TLS, or `smtp://user:password@host:587` for STARTTLS. */
   url: string;
   /** For example `Spoke <hello@example.com>`. */

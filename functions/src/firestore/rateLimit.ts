@@ -14,7 +14,7 @@ export interface RateLimit {
   maxRequestsPerHour: number;
 }
 
-export interface RateWindow {
+interface RateWindow {
   /** The time until the next request is allowed; 0 when it is allowed now. */
   waitMs: number;
   addRequest(): void;

@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import { IconButton } from 'components/IconButton';
 import { Row } from 'components/Row';
 import { Text } from 'components/Text';
+import { MAX_SINGLE_ROW_FONT_SCALE } from 'constants/theme/typography';
 import { formatDuration } from 'i18n/format';
 
 import { type Playback, SKIP_SEC } from './playback';
@@ -25,7 +26,7 @@ export function PlaybackControls({ playback }: { playback: Playback }) {
       <Text
         variant="caption"
         tone="secondary"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_SINGLE_ROW_FONT_SCALE}
         style={styles.time}
       >
         {position}
@@ -52,7 +53,7 @@ export function PlaybackControls({ playback }: { playback: Playback }) {
         variant="caption"
         tone="secondary"
         align="right"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_SINGLE_ROW_FONT_SCALE}
         style={styles.time}
       >
         {formatDuration(playback.durationSec)}

@@ -14,7 +14,7 @@ export interface TranscriptWord {
   pauseSec: number | undefined;
 }
 
-export interface TranscriptRowData extends WordRange {
+interface TranscriptRowData extends WordRange {
   words: TranscriptWord[];
 }
 

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { SectionLabel } from 'components/SectionLabel';
 import { Text } from 'components/Text';
 import { radii, spacing } from 'constants/theme/layout';
 import type { Palette } from 'constants/theme/palette';
@@ -24,11 +25,7 @@ export function PromptCard({ isVideo, challenge }: PromptCardProps) {
         persistentScrollbar
         contentContainerStyle={styles.content}
       >
-        {!isVideo && (
-          <Text role="heading" variant="label" tone="secondary">
-            {challenge.title}
-          </Text>
-        )}
+        {!isVideo && <SectionLabel>{challenge.title}</SectionLabel>}
         <Text variant={isShortScreen ? 'body' : 'bodyLarge'} weight="medium">
           {challenge.prompt}
         </Text>

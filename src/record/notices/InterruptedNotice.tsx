@@ -7,9 +7,12 @@ import { Button } from 'components/Button';
 import { IconTile } from 'components/IconTile';
 import { ListGroup } from 'components/ListGroup';
 import { ListRow } from 'components/ListRow';
-import { findChallenge } from 'content/catalogue';
 import { useAccountState } from 'hooks/useAccount';
-import { formatDuration, formatRelativeDay } from 'i18n/format';
+import {
+  formatChallengeTitle,
+  formatDuration,
+  formatRelativeDay,
+} from 'i18n/format';
 import type { RecordParams } from 'navigation/routes';
 
 import type { FinishedDraft } from '../recordingState';
@@ -61,9 +64,7 @@ export function InterruptedNotice({
       <ListGroup>
         <ListRow
           leading={<IconTile icon={MEDIA_ICONS[draft.file.kind]} />}
-          title={
-            findChallenge(draft.challengeId)?.title ?? t('interrupted.untitled')
-          }
+          title={formatChallengeTitle(draft.challengeId)}
           subtitle={t(`interrupted.${draft.file.kind}`, {
             duration: formatDuration(draft.durationSec),
             day: formatRelativeDay(draft.date, today),

@@ -5,6 +5,7 @@ import { getDailyWord } from 'content/dailyEntries';
 import { listReminderTimes } from 'domain/reminderTimes';
 import { useAccount, useAccountState } from 'hooks/useAccount';
 import { useServices } from 'hooks/useServices';
+import { selectIsTodayCompleted } from 'store/selectors';
 
 /**
  * Keeps the scheduled reminders in line with the account. Unmounting cancels nothing,
@@ -15,9 +16,7 @@ export function useReminderSchedule(): void {
   const { clock, crashReporter, device, reminders } = useServices();
   const { store } = useAccount();
   const reminderTime = useAccountState(state => state.user.reminderTime);
-  const isTodayCompleted = useAccountState(
-    state => state.draws[state.today]?.completed === true,
-  );
+  const isTodayCompleted = useAccountState(selectIsTodayCompleted);
 
   useEffect(() => {
     function scheduleReminders() {

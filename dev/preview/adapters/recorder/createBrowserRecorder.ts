@@ -23,7 +23,7 @@ export interface CaptureSource {
   startCapture(kind: MediaKind): Promise<Capture>;
 }
 
-export interface BrowserRecorder extends Recorder {
+interface BrowserRecorder extends Recorder {
   isRecording(): boolean;
   /** Keeps the timer of the active recording at `elapsedSec`, which gives a test an exact duration. */
   freezeTimer(elapsedSec: number): void;

@@ -3,7 +3,7 @@ import { get, set } from 'idb-keyval';
 const STORAGE_KEY = 'custom-answer';
 
 /** A recording and the transcript that the fake AI server returns for it. */
-export interface CustomAnswer {
+interface CustomAnswer {
   recording: File;
   transcript: string;
 }

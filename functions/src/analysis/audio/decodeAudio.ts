@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { MAX_RECORDING_SEC, MAX_UPLOAD_BYTES } from 'domain/media';
+import { roundToHundredths } from 'domain/rounding';
 
 import { withTemporaryDirectory } from '../../withTemporaryDirectory';
 import { SAMPLE_RATE_HZ } from '../speech/SpeechAnalyser';
@@ -79,7 +80,7 @@ export async function decodeAudio(
     return {
       samples,
       flac: await readFile(flacPath),
-      durationSec: Math.round((samples.length / SAMPLE_RATE_HZ) * 100) / 100,
+      durationSec: roundToHundredths(samples.length / SAMPLE_RATE_HZ),
     };
   });
 }

@@ -37,7 +37,7 @@ const subscriptionSchema = z.object({
     }),
   ),
 });
-export type PlaySubscription = z.output<typeof subscriptionSchema>;
+type PlaySubscription = z.output<typeof subscriptionSchema>;
 
 /** Calls `purchases.subscriptionsv2.get`. Returns null when Play does not know `purchaseToken`. */
 export async function fetchPlaySubscription(

@@ -1,0 +1,3 @@
+export function roundToHundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}

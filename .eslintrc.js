@@ -1,5 +1,6 @@
 const sourceDirectories = require('./sourceDirectories');
 
+const TYPESCRIPT_FILES = ['*.mts', '*.ts', '*.tsx'];
 const TEST_FILES = ['*.test.ts', '*.test.tsx', '*.spec.ts'];
 
 /** Libraries without a browser build. Only adapters in services/ and widgets/ import them. */
@@ -106,13 +107,13 @@ module.exports = {
   ignorePatterns: ['build/', 'android/', 'ios/', 'vendor/', 'test-results/'],
   rules: { 'no-void': ['error', { allowAsStatement: true }] },
   overrides: [
-    { files: ['*.js', '*.mjs'], env: { node: true } },
+    { files: ['*.js'], env: { node: true } },
     {
-      files: ['*.ts', '*.tsx'],
+      files: TYPESCRIPT_FILES,
       extends: ['plugin:@typescript-eslint/recommended'],
     },
     {
-      files: ['*.ts', '*.tsx'],
+      files: TYPESCRIPT_FILES,
       excludedFiles: TEST_FILES,
       rules: { '@typescript-eslint/no-non-null-assertion': 'error' },
     },

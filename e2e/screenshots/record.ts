@@ -26,7 +26,7 @@ async function selectMode({ page }: ScreenshotContext, kind: MediaKind) {
 }
 
 /** The last 5 s have varying levels, which fill the level meter. */
-async function recordFor(
+async function recordForSeconds(
   context: ScreenshotContext,
   durationSec: number,
   kind: MediaKind = 'video',
@@ -105,25 +105,25 @@ for (const kind of MEDIA_KINDS) {
     expectedText: 'Get ready',
   });
   defineRecordScreenshot(`${kind}-recording`, {
-    steps: context => recordFor(context, 42, kind),
+    steps: context => recordForSeconds(context, 42, kind),
     expectedText: '0:42',
   });
   defineRecordScreenshot(`${kind}-good-length`, {
-    steps: context => recordFor(context, 72, kind),
+    steps: context => recordForSeconds(context, 72, kind),
     expectedText: 'Good length',
   });
   defineRecordScreenshot(`${kind}-near-limit`, {
     account: createSeedAccount({
       draws: [createSpunDraw({ challengeId: LONGEST_PROMPT_CHALLENGE_ID })],
     }),
-    steps: context => recordFor(context, 171, kind),
+    steps: context => recordForSeconds(context, 171, kind),
     expectedText: 'Time to wrap up',
   });
 }
 
 defineRecordScreenshot('too-short', {
   async steps(context) {
-    await recordFor(context, 12);
+    await recordForSeconds(context, 12);
     await pressButton(context, 'Stop recording');
   },
   expectedText: 'Too short to score',
@@ -134,7 +134,7 @@ for (const [name, durationSec] of [
 ] as const) {
   defineRecordScreenshot(name, {
     async steps(context) {
-      await recordFor(context, durationSec);
+      await recordForSeconds(context, durationSec);
       await context.services.evaluate(({ recorder }) => recorder.interrupt());
     },
     expectedText: 'Recording interrupted',
@@ -146,7 +146,7 @@ for (const [name, buttonName] of [
 ] as const) {
   defineRecordScreenshot(name, {
     async steps(context) {
-      await recordFor(context, 42);
+      await recordForSeconds(context, 42);
       await pressButton(context, buttonName);
     },
     expectedText: 'Keep recording',
@@ -160,7 +160,7 @@ defineRecordScreenshot('recorder-error', {
 });
 defineRecordScreenshot('save-failed', {
   async steps(context) {
-    await recordFor(context, 94);
+    await recordForSeconds(context, 94);
     await context.services.evaluate(({ keyValueStorage }) =>
       keyValueStorage.setWriteError(new Error('Disk full')),
     );

@@ -159,11 +159,19 @@ describe('api', () => {
     expect(receivedCalls).toEqual([]);
   });
 
-  it('rejects as unreachable, and stays signed in, when the token refresh fails offline', async () => {
+  it('rejects as unreachable when the token refresh fails offline', async () => {
     expireIdToken();
     failNextRequest();
 
     await expect(callFunction()).rejects.toMatchObject({ kind: 'unreachable' });
+  });
+
+  it('stays signed in when the token refresh fails offline', async () => {
+    expireIdToken();
+    failNextRequest();
+
+    await Promise.allSettled([callFunction()]);
+
     expect(await getCurrentUid()).toBe(uid);
   });
 

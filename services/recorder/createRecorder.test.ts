@@ -187,9 +187,14 @@ it("rejects with the recorder's error when the file is unusable", async () => {
   await expect(recording.result).rejects.toThrow('stop failed.');
 });
 
-it('monitors interruptions only while it records', async () => {
-  const recording = await startRecording({ durationSec: 42 });
+it('monitors interruptions while it records', async () => {
+  await startRecording({ durationSec: 42 });
+
   expect(NativeMediaTools.startInterruptionMonitor).toHaveBeenCalled();
+});
+
+it('stops monitoring interruptions when the recording ends', async () => {
+  const recording = await startRecording({ durationSec: 42 });
 
   recording.stop();
   await recording.result;

@@ -43,12 +43,20 @@ describe('before the score', () => {
     expect(screen.getByText('60%')).toBeVisible();
   });
 
-  it('shows "Analysing…" without a retake while the analysis runs', async () => {
-    const services = createFakeServices();
-    services.api.analyseSession.hold();
-    await openFeedback({ sessions: [createQueuedSession()] }, services);
-    expect(screen.getByText('Analysing…')).toBeVisible();
-    expect(screen.queryByRole('button', { name: 'Retake' })).toBeNull();
+  describe('while the analysis runs', () => {
+    beforeEach(async () => {
+      const services = createFakeServices();
+      services.api.analyseSession.hold();
+      await openFeedback({ sessions: [createQueuedSession()] }, services);
+    });
+
+    it('shows "Analysing…"', () => {
+      expect(screen.getByText('Analysing…')).toBeVisible();
+    });
+
+    it('offers no retake', () => {
+      expect(screen.queryByRole('button', { name: 'Retake' })).toBeNull();
+    });
   });
 
   it('shows "Will analyse when online" without a connection', async () => {

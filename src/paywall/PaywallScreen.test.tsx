@@ -172,14 +172,22 @@ describe('a purchase', () => {
   it.each([
     ['refused', /That didn't go through/],
     ['unreachable', /Can't reach the App Store/],
-  ])('explains the outcome %s and allows a retry', async (outcome, message) => {
+  ])('explains the outcome %s', async (outcome, message) => {
     await startTrial(outcome);
 
     expect(screen.getByRole('alert')).toHaveTextContent(message);
-    expect(
-      screen.getByRole('button', { name: 'Start free trial' }),
-    ).toBeEnabled();
   });
+
+  it.each(['refused', 'unreachable'])(
+    'allows a retry when %s',
+    async outcome => {
+      await startTrial(outcome);
+
+      expect(
+        screen.getByRole('button', { name: 'Start free trial' }),
+      ).toBeEnabled();
+    },
+  );
 
   it('unlocks Pro when it is approved later', async () => {
     await startTrial('pending');

@@ -3,13 +3,13 @@ import { screen } from '@testing-library/react-native';
 import {
   actAndSettle,
   pressControl,
-  recordFor,
+  recordForSeconds,
   renderRecord,
 } from 'dev/testing/record/renderRecord';
 
 async function renderRecordingAt(elapsedSec) {
   const app = await renderRecord();
-  await recordFor(app.services, elapsedSec);
+  await recordForSeconds(app.services, elapsedSec);
   return app;
 }
 
@@ -68,7 +68,7 @@ it('does not repeat an unanswered question in the next recording', async () => {
   await actAndSettle(services.recorder.interrupt);
   await pressControl('Retake');
 
-  await recordFor(services, 5);
+  await recordForSeconds(services, 5);
 
   expect(screen.queryByText('Discard this recording?')).not.toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ it('saves only the second recording after a confirmed retake', async () => {
 
   await pressControl('Retake');
   await pressControl('Discard and retake');
-  await recordFor(services, 65);
+  await recordForSeconds(services, 65);
   await pressControl('Stop recording');
 
   expect(getSessions()).toMatchObject([{ durationSec: 65 }]);

@@ -6,7 +6,7 @@ import {
   advanceTimers,
   launchRecord,
   pressControl,
-  recordFor,
+  recordForSeconds,
   renderRecord,
 } from 'dev/testing/record/renderRecord';
 
@@ -20,16 +20,21 @@ function renderWithCameraError() {
 
 async function renderFailedSave() {
   const app = await renderRecord();
-  await recordFor(app.services, 94);
+  await recordForSeconds(app.services, 94);
   app.services.keyValueStorage.setWriteError(ERROR);
   await pressControl('Stop recording');
   app.services.keyValueStorage.setWriteError(null);
   return app;
 }
 
+it('shows a camera error', async () => {
+  await renderWithCameraError();
+
+  expect(screen.getByText("We couldn't record")).toBeOnTheScreen();
+});
+
 it('opens the camera again after a camera error', async () => {
   const { services } = await renderWithCameraError();
-  expect(screen.getByText("We couldn't record")).toBeOnTheScreen();
 
   services.recorder.setCameraError(null);
   await pressControl('Try again');
@@ -45,25 +50,42 @@ it('offers audio only after a camera error', async () => {
   expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
 });
 
-it('shows an error and keeps no draft when the recorder does not start', async () => {
-  const { getAccountState } = await renderRecord({
+async function renderFailedStart() {
+  const app = await renderRecord({
     configure: ({ recorder }) => recorder.setStartError(ERROR),
   });
-
   await pressControl('Start recording');
   await advanceTimers(3000);
+  return app;
+}
+
+it('shows an error when the recorder does not start', async () => {
+  await renderFailedStart();
 
   expect(screen.getByText("We couldn't record")).toBeOnTheScreen();
+});
+
+it('keeps no draft when the recorder does not start', async () => {
+  const { getAccountState } = await renderFailedStart();
+
   expect(getAccountState().draft).toBeNull();
 });
 
-it('shows and reports a failure during the recording', async () => {
+it('shows a failure during the recording', async () => {
   const { services } = await renderRecord();
-  await recordFor(services, 30);
+  await recordForSeconds(services, 30);
 
   await actAndSettle(() => services.recorder.fail(ERROR));
 
   expect(screen.getByText("We couldn't record")).toBeOnTheScreen();
+});
+
+it('reports a failure during the recording', async () => {
+  const { services } = await renderRecord();
+  await recordForSeconds(services, 30);
+
+  await actAndSettle(() => services.recorder.fail(ERROR));
+
   expect(services.crashReporter.errors).toEqual([ERROR]);
 });
 
@@ -83,9 +105,14 @@ it('stops a recorder that starts after Stop was pressed', async () => {
   expect(screen.getByText('Too short to score')).toBeOnTheScreen();
 });
 
+it('shows a failed save', async () => {
+  await renderFailedSave();
+
+  expect(screen.getByText("We couldn't finish saving")).toBeOnTheScreen();
+});
+
 it('saves one session when a failed save is retried', async () => {
   const { getRouteNames, getSessions } = await renderFailedSave();
-  expect(screen.getByText("We couldn't finish saving")).toBeOnTheScreen();
 
   await pressControl('Try again');
 

@@ -5,13 +5,13 @@ import {
   advanceTimers,
   launchRecord,
   pressControl,
-  recordFor,
+  recordForSeconds,
   renderRecord,
 } from 'dev/testing/record/renderRecord';
 
 async function renderInterruptedAt(durationSec) {
   const app = await renderRecord();
-  await recordFor(app.services, durationSec);
+  await recordForSeconds(app.services, durationSec);
   await actAndSettle(app.services.recorder.interrupt);
   return app;
 }
@@ -23,7 +23,7 @@ it.each([
   'keeps a draft, and saves no session, after %s',
   async (_cause, interrupt) => {
     const { services, getAccountState, getSessions } = await renderRecord();
-    await recordFor(services, 47);
+    await recordForSeconds(services, 47);
 
     await actAndSettle(() => interrupt(services));
 
@@ -68,26 +68,37 @@ it('offers a kept draft after a relaunch', async () => {
   expect(getSessions()).toMatchObject([{ durationSec: 47, status: 'scored' }]);
 });
 
-it("offers yesterday's draft before today's challenge, and saves it with its own date", async () => {
-  const { services } = await renderInterruptedAt(47);
-  screen.unmount();
-  services.clock.setNow(Date.parse('2027-01-15T09:00:00Z'));
+describe("yesterday's draft", () => {
+  async function launchOnNextDay() {
+    const { services } = await renderInterruptedAt(47);
+    screen.unmount();
+    services.clock.setNow(Date.parse('2027-01-15T09:00:00Z'));
+    return launchRecord(services, {
+      date: '2027-01-15',
+      challengeId: 'pitching-presence-5-b',
+    });
+  }
 
-  const { getSessions } = await launchRecord(services, {
-    date: '2027-01-15',
-    challengeId: 'pitching-presence-5-b',
+  it("is offered before today's challenge", async () => {
+    await launchOnNextDay();
+
+    expect(screen.getByText('Video · 0:47 · Yesterday')).toBeOnTheScreen();
   });
-  expect(screen.getByText('Video · 0:47 · Yesterday')).toBeOnTheScreen();
 
-  await pressControl('Score this recording');
-  expect(getSessions()).toMatchObject([
-    { date: '2027-01-14', challengeId: 'interview-presence-3-a' },
-  ]);
+  it('is saved with its own date and challenge', async () => {
+    const { getSessions } = await launchOnNextDay();
+
+    await pressControl('Score this recording');
+
+    expect(getSessions()).toMatchObject([
+      { date: '2027-01-14', challengeId: 'interview-presence-3-a' },
+    ]);
+  });
 });
 
 it('keeps a draft when the screen is unmounted during a recording', async () => {
   const { services, getAccountState } = await renderRecord();
-  await recordFor(services, 47);
+  await recordForSeconds(services, 47);
 
   screen.unmount();
   await advanceTimers(0);
@@ -109,7 +120,14 @@ it('releases the camera while the app is in the background', async () => {
   const { services } = await renderRecord();
 
   await actAndSettle(() => services.device.setForeground(false));
+
   expect(services.recorder.isCameraMounted()).toBe(false);
+});
+
+it('mounts the camera again in the foreground', async () => {
+  const { services } = await renderRecord();
+
+  await actAndSettle(() => services.device.setForeground(false));
 
   await actAndSettle(() => services.device.setForeground(true));
   expect(services.recorder.isCameraMounted()).toBe(true);

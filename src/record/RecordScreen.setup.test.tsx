@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   actAndSettle,
   pressControl,
-  recordFor,
+  recordForSeconds,
   renderRecord,
 } from 'dev/testing/record/renderRecord';
 
@@ -40,13 +40,20 @@ describe('consent', () => {
     );
   });
 
-  it('is stored when given, and enables recording', async () => {
+  it('enables recording when given', async () => {
+    await renderRecord({ seed });
+
+    await pressControl('Allow AI feedback');
+
+    expect(getStartButton()).toBeEnabled();
+  });
+
+  it('is stored when given', async () => {
     const { services, getAccountState } = await renderRecord({ seed });
 
     await pressControl('Allow AI feedback');
 
     expect(getAccountState().user.aiConsentAt).toBe(services.clock.now());
-    expect(getStartButton()).toBeEnabled();
   });
 
   it('closes the screen when declined', async () => {
@@ -133,13 +140,20 @@ describe('permissions', () => {
 });
 
 describe('mode', () => {
+  it('is explained on a phone without a front camera', async () => {
+    await renderRecord({
+      configure: ({ recorder }) => recorder.setFrontCamera(false),
+    });
+
+    expect(screen.getByText(/No camera found/)).toBeOnTheScreen();
+  });
+
   it('is audio on a phone without a front camera', async () => {
     const { services, getSessions } = await renderRecord({
       configure: ({ recorder }) => recorder.setFrontCamera(false),
     });
-    expect(screen.getByText(/No camera found/)).toBeOnTheScreen();
 
-    await recordFor(services, 30);
+    await recordForSeconds(services, 30);
     await pressControl('Stop recording');
 
     expect(getSessions()).toMatchObject([{ mediaKind: 'audio' }]);
@@ -148,7 +162,7 @@ describe('mode', () => {
   it('is that of the last recording', async () => {
     const { services } = await renderRecord();
     await pressControl('Audio only', 'switch');
-    await recordFor(services, 5);
+    await recordForSeconds(services, 5);
     await pressControl('Stop recording');
     await pressControl('Close');
 
@@ -161,7 +175,12 @@ describe('mode', () => {
 describe('storage', () => {
   it('suggests audio only below 200 MB', async () => {
     await renderWithFreeBytes(199 * MB);
+
     expect(screen.getByText('Your phone is low on space')).toBeOnTheScreen();
+  });
+
+  it('switches to audio only from the suggestion', async () => {
+    await renderWithFreeBytes(199 * MB);
 
     await pressControl('Use audio only');
 
@@ -181,9 +200,14 @@ describe('storage', () => {
     expect(screen.queryByText('Use audio only')).not.toBeOnTheScreen();
   });
 
-  it('refuses to record on a full disk until space is freed', async () => {
-    const { services } = await renderWithFreeBytes(5 * MB);
+  it('refuses to record on a full disk', async () => {
+    await renderWithFreeBytes(5 * MB);
+
     expect(screen.getByText('Your phone is full')).toBeOnTheScreen();
+  });
+
+  it('allows recording once space is freed', async () => {
+    const { services } = await renderWithFreeBytes(5 * MB);
 
     services.fileSystem.setFreeBytes(500 * MB);
     await pressControl('Check again');

@@ -5,7 +5,7 @@ import { createSpunDraw } from 'dev/seed/sessions';
 import {
   actAndSettle,
   pressControl,
-  recordFor,
+  recordForSeconds,
 } from 'dev/testing/record/renderRecord';
 import { renderApp } from 'dev/testing/renderApp';
 
@@ -21,7 +21,7 @@ async function openRecordFromHome() {
 it('acceptance check 4: stopping at 12 s shows "Too short to score" and saves no session', async () => {
   const { services, relaunchApp } = await openRecordFromHome();
 
-  await recordFor(services, 12);
+  await recordForSeconds(services, 12);
   await pressControl('Stop recording');
 
   expect(screen.getByText('Too short to score')).toBeOnTheScreen();
@@ -36,7 +36,7 @@ it('acceptance check 4: stopping at 12 s shows "Too short to score" and saves no
 it('acceptance check 5: the recording stops at 180 s and analysis begins', async () => {
   const { services } = await openRecordFromHome();
   services.api.analyseSession.hold();
-  await recordFor(services, 179);
+  await recordForSeconds(services, 179);
   expect(screen.getByRole('timer')).toHaveTextContent('2:59 of 1:30');
 
   await actAndSettle(() => services.recorder.advanceBy(5));
@@ -51,7 +51,7 @@ it('acceptance check 5: the recording stops at 180 s and analysis begins', async
 it('scores an interrupted recording from Home after a relaunch', async () => {
   const { services, relaunchApp } = await openRecordFromHome();
   services.api.analyseSession.hold();
-  await recordFor(services, 47);
+  await recordForSeconds(services, 47);
   await actAndSettle(services.recorder.interrupt);
   await relaunchApp();
 
@@ -64,10 +64,10 @@ it('scores an interrupted recording from Home after a relaunch', async () => {
 it('opens an interrupted retake from Home after the replaced session is scored', async () => {
   const { services, relaunchApp } = await openRecordFromHome();
   await actAndSettle(() => services.connectivity.setOnline(false));
-  await recordFor(services, 60);
+  await recordForSeconds(services, 60);
   await pressControl('Stop recording');
   await pressControl('Retake');
-  await recordFor(services, 47);
+  await recordForSeconds(services, 47);
   await actAndSettle(services.recorder.interrupt);
   await actAndSettle(() => services.connectivity.setOnline(true));
   await relaunchApp();

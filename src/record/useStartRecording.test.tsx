@@ -9,7 +9,7 @@ import {
 import {
   actAndSettle,
   pressControl,
-  recordFor,
+  recordForSeconds,
   renderRecord,
 } from 'dev/testing/record/renderRecord';
 
@@ -65,7 +65,7 @@ it('tells a Pro user about the limit after 20 sessions of a date', async () => {
 it("replaces a free user's queued session once its retake is saved", async () => {
   const { services, getSessions } = await renderRetakeOfQueuedSession();
 
-  await recordFor(services, 65);
+  await recordForSeconds(services, 65);
   expect(getSessions()).toMatchObject([{ id: 'first' }]);
 
   await pressControl('Stop recording');
@@ -75,7 +75,7 @@ it("replaces a free user's queued session once its retake is saved", async () =>
 it('keeps the queued session when its retake is too short', async () => {
   const { services, getSessions } = await renderRetakeOfQueuedSession();
 
-  await recordFor(services, 12);
+  await recordForSeconds(services, 12);
   await pressControl('Stop recording');
 
   expect(getSessions()).toMatchObject([{ id: 'first' }]);
@@ -110,7 +110,7 @@ it("removes the replaced session's Feedback from the stack", async () => {
   );
   await pressControl('Open Record');
 
-  await recordFor(services, 65);
+  await recordForSeconds(services, 65);
   await pressControl('Stop recording');
 
   expect(getRouteNames()).toEqual(['Tabs', 'Feedback']);

@@ -176,13 +176,24 @@ describe('deleting a session', () => {
     expect(await phone.actions.readCachedFeedback(sessionId)).toBeNull();
   });
 
-  it('removes its files and cached feedback while offline', async () => {
+  async function deleteSessionOffline() {
     const phone = await launchSignedInPhone();
     const sessionId = await phone.recordSession({ mediaKind: 'video' });
     await phone.setOnline(false);
     await phone.actions.deleteSession(sessionId);
     await flushPromises();
+    return { phone, sessionId };
+  }
+
+  it('removes its files while offline', async () => {
+    const { phone } = await deleteSessionOffline();
+
     expect(phone.services.fileSystem.files.size).toBe(0);
+  });
+
+  it('removes its cached feedback while offline', async () => {
+    const { phone, sessionId } = await deleteSessionOffline();
+
     expect(await phone.actions.readCachedFeedback(sessionId)).toBeNull();
   });
 

@@ -53,7 +53,7 @@ export async function pressControl(
 }
 
 /** Starts a recording and leaves it running at `durationSec`. */
-export async function recordFor(
+export async function recordForSeconds(
   { recorder }: FakeServices,
   durationSec: number,
 ): Promise<void> {

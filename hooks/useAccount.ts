@@ -6,11 +6,11 @@ import type { AccountState } from 'store/AccountState';
 
 import { useRequiredContext } from './useRequiredContext';
 
-export const AccountContext = createContext<Account | null>(null);
+export const SignedInAccountContext = createContext<Account | null>(null);
 
 /** For reading the state in an event handler; a render uses `useAccountState`. */
 export function useAccount(): Account {
-  return useRequiredContext(AccountContext, 'AccountContext');
+  return useRequiredContext(SignedInAccountContext, 'SignedInAccountContext');
 }
 
 /** `selector` must return a primitive or a stored reference; derive other values with `useMemo`. */

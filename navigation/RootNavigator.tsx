@@ -1,4 +1,4 @@
-import { AccountContext } from 'hooks/useAccount';
+import { SignedInAccountContext } from 'hooks/useAccount';
 
 import { AccountNavigator } from './AccountNavigator';
 import { SignInNavigator } from './SignInNavigator';
@@ -15,9 +15,9 @@ export function RootNavigator() {
       return <SignInNavigator onReady={completeLaunch} />;
     case 'signed_in':
       return (
-        <AccountContext value={appState.account}>
+        <SignedInAccountContext value={appState.account}>
           <AccountNavigator onReady={completeLaunch} />
-        </AccountContext>
+        </SignedInAccountContext>
       );
   }
 }

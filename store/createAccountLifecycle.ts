@@ -124,7 +124,7 @@ export function createAccountLifecycle(
 
     getAccount() {
       if (!currentAccount) {
-        throw new Error('An account must be open');
+        throw new Error('getAccount requires an open account');
       }
       return currentAccount;
     },

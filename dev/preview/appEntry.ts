@@ -12,7 +12,7 @@ import { launchApp } from './phone/launchApp';
 import { configureServers, getSettings } from './settings';
 
 async function startPreview(): Promise<PreviewControls> {
-  // The servers forget their configuration when they restart, and the browser does not.
+  // A restart resets the servers' configuration, while the browser's settings persist.
   const [{ hasRealAiService }] = await Promise.all([
     getBackendStatus(),
     configureServers(getSettings()),

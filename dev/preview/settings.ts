@@ -58,7 +58,7 @@ export async function configureServers(
   ]);
 }
 
-/** Configures the servers first, so that a request caused by the change already meets it. */
+/** Configures the servers first, so that `changes` applies to any request that it triggers. */
 export async function updateSettings(
   changes: Partial<PreviewSettings>,
 ): Promise<void> {

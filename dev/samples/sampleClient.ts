@@ -5,7 +5,7 @@ import { DURATION_HEADER } from './catalogue';
 type SampleSource =
   { sampleId: string } | { recording: Blob; transcript: string };
 
-/** Returns a WebM recording of at most `durationSec`, whose transcript the fake AI server knows. */
+/** Returns a WebM recording of at most `durationSec`, whose transcript is registered with the fake AI server. */
 export async function fetchSampleRecording(
   controlUrl: string,
   request: { durationSec: number; kind: MediaKind; source: SampleSource },

@@ -40,19 +40,20 @@ function createPracticeSession(
 ): ScoredSession {
   const random = createRandom(`attempt ${sessionIndex}`);
   const progress = Math.min(1, sessionIndex / PLATEAU_SESSION_COUNT);
-  const interpolate = (start: number, end: number) =>
+  const interpolateValue = (start: number, end: number) =>
     start + (end - start) * progress;
 
   const scores = createScores(skill => {
     const meanScore = Math.round(
-      interpolate(INITIAL_SCORES[skill], PLATEAU_SCORES[skill]),
+      interpolateValue(INITIAL_SCORES[skill], PLATEAU_SCORES[skill]),
     );
     return Math.min(
       100,
       meanScore + random.getInteger(-SCORE_NOISE, SCORE_NOISE),
     );
   });
-  const difficulty = sessionIndex === 0 ? 1 : Math.round(interpolate(2.4, 4.2));
+  const difficulty =
+    sessionIndex === 0 ? 1 : Math.round(interpolateValue(2.4, 4.2));
   const challenge = random.pickItem(
     CHALLENGES.filter(
       candidate =>
@@ -71,7 +72,9 @@ function createPracticeSession(
       random.getInteger(0, 240) * MS_PER_MINUTE,
     // The pace formula yields even scores only.
     scores: { ...scores, pace: scores.pace - (scores.pace % 2) },
-    fillerTotal: Math.round(interpolate(11, 1.5) * random.getNumber(0.5, 1.4)),
+    fillerTotal: Math.round(
+      interpolateValue(11, 1.5) * random.getNumber(0.5, 1.4),
+    ),
   });
 }
 

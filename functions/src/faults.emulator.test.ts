@@ -21,7 +21,7 @@ const SIMULATION_TIMEOUT_MS = 30 * MS_PER_MINUTE;
 const logError = jest.spyOn(logger, 'error').mockImplementation();
 const phones = [];
 const recordings = [];
-const stuckSessions = [];
+const unfinishedSessions = [];
 let simulation;
 
 async function getPhoneStates() {
@@ -42,7 +42,7 @@ async function finishDay() {
   const { clock, services } = simulation.server;
   await simulation.advanceTime(ACTIVE_MINUTES_PER_DAY);
   const onlineStates = (await getPhoneStates()).filter(state => state.isOnline);
-  stuckSessions.push(
+  unfinishedSessions.push(
     ...listSessions(onlineStates).filter(
       ({ status, failureReason }) =>
         status !== 'scored' && failureReason !== 'scoring_failed',
@@ -86,7 +86,7 @@ afterAll(() => simulation.close());
 
 describe('200 sessions under faults', () => {
   it('never leaves a session in progress on a phone that is online', () => {
-    expect(stuckSessions).toEqual([]);
+    expect(unfinishedSessions).toEqual([]);
   });
 
   it('shows every session as scored on its phone', async () => {

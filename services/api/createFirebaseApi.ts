@@ -64,7 +64,7 @@ export function createFirebaseApi(client: FirebaseClient): Api {
       }
 
       return sendRequest({ forceRefresh: false }).catch((error: ApiError) => {
-        // The SDK takes an expired token for valid after the phone's clock moves back.
+        // The SDK treats an expired token as valid after the phone's clock moves back.
         if (
           error.kind === 'unauthenticated' &&
           user &&

@@ -20,7 +20,7 @@ export interface FirebaseServicesOptions {
 export type FirebaseServices = Pick<AppServices, 'api' | 'auth' | 'mediaStore'>;
 
 /**
- * The SDK takes any value that `new URL` accepts for a domain, and React Native's `URL` accepts
+ * The SDK treats any value that `new URL` accepts as a domain, and React Native's `URL` accepts
  * a region name. With a region, or the default one, every request would have an empty host.
  */
 function getFunctionsOrigin({ options }: FirebaseApp): string {

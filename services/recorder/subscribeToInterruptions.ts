@@ -14,7 +14,7 @@ export function subscribeToInterruptions(
   NativeMediaTools.startInterruptionMonitor();
 
   const pollInterval = setInterval(async () => {
-    // A failed query is no reason to end a recording.
+    // A failure of `getFreeBytes` must not end the recording.
     const freeBytes = await fileSystem.getFreeBytes().catch(() => Infinity);
     if (freeBytes < MIN_FREE_BYTES) {
       listener();

@@ -33,7 +33,7 @@ export function useBillingActions(onRestored?: () => void) {
     setRunningAction(action);
     const { status, subscription } = await callBilling();
     if (subscription) {
-      // The server has the subscription, so a storage failure does not concern the user.
+      // The server has the subscription, so a storage failure is reported but not shown.
       saveSubscription(subscription).catch(error =>
         crashReporter.captureError(error),
       );

@@ -18,7 +18,7 @@ import type { LocalRecording } from '../AccountState';
 import { applyAnalysisResponse } from './applyAnalysisResponse';
 import { uploadFile } from './uploadFile';
 
-function setStatus(
+function setSessionStatus(
   { updateState }: AccountContext,
   sessionId: string,
   status: SessionStatus,
@@ -43,7 +43,7 @@ async function uploadAnalysisFile(
     return recording.analysisFile.kind;
   }
 
-  await setStatus(context, sessionId, 'uploading');
+  await setSessionStatus(context, sessionId, 'uploading');
   const analysisFile =
     recording.analysisFile ??
     (await services.mediaTools.extractAudio(recording.file).catch(error => {
@@ -91,7 +91,7 @@ async function requestAnalysis(
   async function analyseSource(
     sourceKind: MediaKind,
   ): Promise<AnalyseResponse> {
-    await setStatus(context, session.id, 'analysing');
+    await setSessionStatus(context, session.id, 'analysing');
     if (signal.aborted) {
       throw new Error('The job was aborted before analyseSession');
     }

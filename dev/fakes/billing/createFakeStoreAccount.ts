@@ -33,7 +33,7 @@ export function createFakeStoreAccount(auth: Auth, clock: Clock) {
   let currentPlanId: PlanId = 'annual';
   let isFinished = false;
 
-  // The server outlives this fake, so the id follows the uid: stable across reloads, distinct across tests.
+  // The server outlives this fake, so the id derives from the uid: stable across reloads, distinct across tests.
   let purchaseId = '';
   auth.subscribe(uid => {
     purchaseId = `fake-${uid}`;

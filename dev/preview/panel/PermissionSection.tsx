@@ -2,7 +2,7 @@ import { Section } from './Section';
 import { SettingField } from './SettingField';
 
 const OPTIONS = {
-  Unasked: 'undetermined',
+  'Not asked': 'undetermined',
   Granted: 'granted',
   Denied: 'denied',
 } as const;

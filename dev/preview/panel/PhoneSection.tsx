@@ -24,7 +24,7 @@ export function PhoneSection() {
         name="freeBytes"
         label="Free space"
         options={{
-          Plenty: DEFAULT_SETTINGS.freeBytes,
+          Normal: DEFAULT_SETTINGS.freeBytes,
           Low: LOW_STORAGE_BYTES / 2,
         }}
       />

@@ -28,7 +28,7 @@ export function PreviewPage() {
         </p>
         {!isBackendReachable && (
           <p role="alert">
-            The backend does not answer. Start it with npm run dev, then reload.
+            The backend is unreachable. Start it with npm run dev, then reload.
           </p>
         )}
         <div className="sections">

@@ -52,7 +52,7 @@ export async function startAiServer({ port = 0 } = {}): Promise<AiServer> {
       const [failure = settings.failure, ...rest] = settings.queuedFailures;
       settings.queuedFailures = rest;
       if (failure === 'timeout') {
-        // The request is never answered.
+        // No response is sent.
         return;
       }
       const [{ status, body }] = await Promise.all([

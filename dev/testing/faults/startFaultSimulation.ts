@@ -38,7 +38,7 @@ function serialiseTransactions(firestore: Firestore): Firestore {
   return serialised;
 }
 
-/** Starts a server whose phones meet the faults of `seed`. Turns on Jest's fake timers. */
+/** Starts a server and injects the faults of `seed` into its phones. Turns on Jest's fake timers. */
 export async function startFaultSimulation(seed: string) {
   const server = await startTestServer();
   server.services.firestore = serialiseTransactions(server.services.firestore);

@@ -6,7 +6,7 @@ import type { Ref } from 'react';
 
 import { Button } from 'components/Button';
 import { ToastProvider } from 'components/ToastProvider';
-import { AccountContext } from 'hooks/useAccount';
+import { SignedInAccountContext } from 'hooks/useAccount';
 import { ServicesContext } from 'hooks/useServices';
 import type { RecordParams, StackParamList } from 'navigation/routes';
 import { Stack, STACK_OPTIONS } from 'navigation/Stack';
@@ -37,7 +37,7 @@ export function RecordTestApp({
   const renderButton = () => <OpenRecordButton params={params} />;
   return (
     <ServicesContext value={services}>
-      <AccountContext value={account}>
+      <SignedInAccountContext value={account}>
         <ToastProvider>
           <NavigationContainer ref={navigationRef}>
             <Stack.Navigator screenOptions={STACK_OPTIONS}>
@@ -48,7 +48,7 @@ export function RecordTestApp({
             </Stack.Navigator>
           </NavigationContainer>
         </ToastProvider>
-      </AccountContext>
+      </SignedInAccountContext>
     </ServicesContext>
   );
 }

@@ -19,7 +19,7 @@ async function cleanUpAccount(
 
 /**
  * The task stays locked while the objects are deleted, so analyseSession cannot
- * store a session whose media is about to disappear.
+ * store a session whose media is being deleted.
  */
 function cleanUpMedia(
   { bucket, clock, firestore }: ServerServices,

@@ -104,7 +104,7 @@ export function createRecordingAnalyser({
       new Promise((resolve, reject) => {
         const controller = new AbortController();
         const state = { signal: controller.signal, wasTranscribed: false };
-        // Aborting is not enough: the AI client waits out a Retry-After of any length.
+        // The AI client ignores the abort signal during a Retry-After delay of any length.
         const timer = setTimeout(() => {
           controller.abort();
           resolve(createFailure('ai_unavailable', state));

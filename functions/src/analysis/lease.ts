@@ -8,7 +8,7 @@ import { toCalendarDate } from 'domain/timeZone';
 import type { AccountTransaction } from '../firestore/accountTransaction';
 import { type Lease, toSession } from '../firestore/documents';
 
-/** A lease outlasts its function, so it expires only when the holder has crashed or timed out. */
+/** A lease is longer than the function timeout, so it expires only when the holder has crashed or timed out. */
 const LEASE_DURATION_SEC = ANALYSE_SESSION_TIMEOUT_SEC + 30;
 
 /** Most analyses finish long before their lease expires, so the phone polls. */

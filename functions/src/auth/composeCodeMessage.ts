@@ -4,7 +4,7 @@ import type { MailMessage } from './Mailer';
 
 const HEADING = 'Your sign-in code';
 const INSTRUCTION = `Enter it in Spoke within ${CODE_LIFETIME_MINUTES} minutes. It works once.`;
-const REASSURANCE =
+const SECURITY_NOTE =
   "Didn't ask for a code? You can ignore this e-mail. Nobody can sign in without it, and we'll never ask you to share it.";
 const TAGLINE = 'Five minutes of speaking practice a day.';
 
@@ -40,7 +40,7 @@ function renderHtml(code: string): string {
       <h1 style="margin: 0 0 8px; font-size: 22px; line-height: 28px;">${HEADING}</h1>
       <p style="margin: 0; font-size: 15px; line-height: 22px;">${INSTRUCTION}</p>
       <p class="code" style="margin: 20px 0; padding: 20px 0 20px 8px; background: #E6EFFE; border-radius: 16px; color: #0057DB; font-size: 34px; font-weight: 700; letter-spacing: 8px; line-height: 38px; text-align: center;">${code}</p>
-      <p class="secondary" style="margin: 0; color: #63636B; font-size: 13px; line-height: 18px;">${REASSURANCE}</p>
+      <p class="secondary" style="margin: 0; color: #63636B; font-size: 13px; line-height: 18px;">${SECURITY_NOTE}</p>
     </td></tr>
     <tr><td class="secondary" style="padding: 16px 24px 0; color: #63636B; font-size: 13px; line-height: 18px;">${TAGLINE}</td></tr>
   </table>
@@ -58,7 +58,7 @@ export function composeCodeMessage(email: string, code: string): MailMessage {
     text: [
       `${HEADING}: ${code}`,
       INSTRUCTION,
-      REASSURANCE,
+      SECURITY_NOTE,
       `Spoke\n${TAGLINE}`,
     ].join('\n\n'),
     html: renderHtml(code),

@@ -53,7 +53,7 @@ export function reserveSend(
 
   return services.firestore.runTransaction(async transaction => {
     const signIn = (await transaction.get(reference)).data();
-    const windows = await readRateWindows(services, transaction, request);
+    const rateWindows = await readRateWindows(services, transaction, request);
 
     const resendWaitMs = (signIn?.requestedAt ?? 0) + RESEND_DELAY_MS - now;
     const isCodeLocked = signIn?.code?.attemptCount === MAX_CODE_ATTEMPTS;
@@ -62,13 +62,13 @@ export function reserveSend(
     }
     const waitMs = Math.max(
       resendWaitMs,
-      ...windows.map(window => window.waitMs),
+      ...rateWindows.map(rateWindow => rateWindow.waitMs),
     );
     if (waitMs > 0) {
       return createRefusal('rate_limited', waitMs);
     }
 
-    windows.forEach(window => window.addRequest());
+    rateWindows.forEach(rateWindow => rateWindow.addRequest());
     transaction.set(reference, {
       ...signIn,
       requestedAt: now,
@@ -91,9 +91,9 @@ export function cancelSend(
 
   return services.firestore.runTransaction(async transaction => {
     const signIn = (await transaction.get(reference)).data();
-    const window = await readRateWindow(transaction, addressLimit, now);
+    const rateWindow = await readRateWindow(transaction, addressLimit, now);
 
-    window.removeRequest();
+    rateWindow.removeRequest();
     if (signIn?.requestedAt === now) {
       transaction.update(reference, { requestedAt: null });
     }

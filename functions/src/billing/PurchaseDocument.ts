@@ -9,7 +9,7 @@ const PLAY_TOKEN_LIFETIME_MS = 60 * MS_PER_DAY;
 export interface PurchaseDocument {
   purchase: Purchase;
   binding: Binding | null;
-  /** The daily re-check asks Play about the purchase until this time. */
+  /** The daily re-check queries Play for the purchase until this time. */
   recheckUntil: EpochMs | null;
 }
 

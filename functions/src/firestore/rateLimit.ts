@@ -59,12 +59,12 @@ export async function enforceRateLimit(
   rateLimit: RateLimit,
   now: EpochMs,
 ): Promise<void> {
-  const window = await readRateWindow(transaction, rateLimit, now);
-  if (window.waitMs > 0) {
+  const rateWindow = await readRateWindow(transaction, rateLimit, now);
+  if (rateWindow.waitMs > 0) {
     throw new HttpsError(
       'resource-exhausted',
       `The limit is ${rateLimit.maxRequestsPerHour} requests per hour.`,
     );
   }
-  window.addRequest();
+  rateWindow.addRequest();
 }

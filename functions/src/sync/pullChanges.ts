@@ -34,8 +34,8 @@ async function readPage<Document extends SyncedDocument>(
 
 /**
  * Returns one page of the changes after `cursor`. It holds revisions because server
- * timestamps are not in commit order: a slow commit could land behind the cursor.
- * An unrecognised cursor restarts the sync, since a refusal would block it for ever.
+ * timestamps are not in commit order, so a timestamp could skip a slow commit.
+ * An unrecognised cursor restarts the sync, since a refusal would block it permanently.
  */
 export async function pullChanges(
   references: AccountReferences,

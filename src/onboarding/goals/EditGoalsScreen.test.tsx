@@ -61,7 +61,7 @@ it('stays open when the save fails', async () => {
 });
 
 describe('going back with unsaved changes', () => {
-  async function answerConfirmation(name) {
+  async function pressConfirmationButton(name) {
     const { user } = await openEditGoals();
     await user.press(screen.getByRole('radio', { name: 'Pace' }));
     await user.press(screen.getByRole('button', { name: 'Back' }));
@@ -69,13 +69,13 @@ describe('going back with unsaved changes', () => {
   }
 
   it('keeps the choices after "Keep editing"', async () => {
-    await answerConfirmation('Keep editing');
+    await pressConfirmationButton('Keep editing');
 
     expect(await screen.findByRole('radio', { name: 'Pace' })).toBeChecked();
   });
 
   it('leaves after "Discard changes"', async () => {
-    await answerConfirmation('Discard changes');
+    await pressConfirmationButton('Discard changes');
 
     expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
   });

@@ -8,7 +8,7 @@ import { useServices } from 'hooks/useServices';
 import { selectIsTodayCompleted } from 'store/selectors';
 
 /**
- * Keeps the scheduled reminders in line with the account. Unmounting cancels nothing,
+ * Synchronises the scheduled reminders with the account. Unmounting cancels nothing,
  * because Android unmounts the app when it is closed; the store cancels at sign-out.
  */
 export function useReminderSchedule(): void {

@@ -10,10 +10,10 @@ export function deriveScores(
   { delivery, dailyWord }: ScoringRequest,
   structure: Scoring['structure'],
 ): Scoring['scores'] {
-  const minutes = delivery.durationSec / 60;
+  const durationMinutes = delivery.durationSec / 60;
   const fillerRate = delivery.fillersPerMinute;
-  const hedgeRate = delivery.hedgeCount / minutes;
-  const longPauseRate = delivery.longPauseCount / minutes;
+  const hedgeRate = delivery.hedgeCount / durationMinutes;
+  const longPauseRate = delivery.longPauseCount / durationMinutes;
   const pitchSd = Math.min(
     delivery.pitchSdSemitones ?? FLAT_PITCH_SEMITONES,
     4,

@@ -18,8 +18,11 @@ const FILLER_LIKE_CONTEXT = /(^|[,.!?…—]|\b(and|but|so|was|just|um|uh))$/i;
 
 function calculateLinePenalty(sentence: ScoringSentence): number {
   const { text, fillerCount, hedges } = sentence;
-  const flawCount = fillerCount + hedges.length + Number(!/[.!?]/.test(text));
-  return Math.abs(splitWords(text).length - IDEAL_LINE_WORDS) + 10 * flawCount;
+  const penaltyCount =
+    fillerCount + hedges.length + Number(!/[.!?]/.test(text));
+  return (
+    Math.abs(splitWords(text).length - IDEAL_LINE_WORDS) + 10 * penaltyCount
+  );
 }
 
 /** Selects the complete sentences without fillers or hedges that are nearest to 13 words. */

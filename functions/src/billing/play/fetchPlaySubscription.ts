@@ -39,7 +39,7 @@ const subscriptionSchema = z.object({
 });
 type PlaySubscription = z.output<typeof subscriptionSchema>;
 
-/** Calls `purchases.subscriptionsv2.get`. Returns null when Play does not know `purchaseToken`. */
+/** Calls `purchases.subscriptionsv2.get`. Returns null when `purchaseToken` is invalid or unknown. */
 export async function fetchPlaySubscription(
   purchaseToken: string,
   { apiUrl, auth }: PlayApi,

@@ -41,7 +41,7 @@ export async function verifyPlayReceipt(
   purchaseToken: string,
   options: PlayOptions,
 ): Promise<ReceiptResult> {
-  // Read before the request, so a slow response cannot outrank a more recent one.
+  // Read before the request, so a slow response cannot override a more recent one.
   const reportedAt = options.clock.now();
   const subscription = await fetchPlaySubscription(purchaseToken, options);
   if (subscription?.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {

@@ -6,23 +6,19 @@ import type { ColorName } from 'constants/theme/palette';
 import { useGrowth } from 'hooks/useGrowth';
 import { useColors } from 'hooks/useTheme';
 
-import { getProgressAccessibilityProps } from './progressAccessibility';
-
 interface ProgressBarProps {
   /** From 0 to 1. */
   fraction: number;
   color?: ColorName;
   trackColor?: ColorName;
-  /** The accessibility label. */
-  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
+/** Decorative: the text beside it states the value. */
 export function ProgressBar({
   fraction,
   color = 'primary',
   trackColor = 'inset',
-  label,
   style,
 }: ProgressBarProps) {
   const colors = useColors();
@@ -34,7 +30,6 @@ export function ProgressBar({
   return (
     <View
       style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
-      {...getProgressAccessibilityProps(label, fraction)}
     >
       <Animated.View
         style={[styles.fill, { backgroundColor: colors[color] }, animatedStyle]}

@@ -7,8 +7,6 @@ import type { ColorName } from 'constants/theme/palette';
 import { useGrowth } from 'hooks/useGrowth';
 import { useColors } from 'hooks/useTheme';
 
-import { getProgressAccessibilityProps } from './progressAccessibility';
-
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const STROKE_WIDTH_RATIO = 0.09;
@@ -17,26 +15,23 @@ interface ProgressRingProps {
   /** From 0 to 1. */
   fraction: number;
   size: number;
-  strokeWidth?: number;
   color?: ColorName;
   trackColor?: ColorName;
-  /** The accessibility label. */
-  label?: string;
   /** Centred in the ring. */
   children?: ReactNode;
 }
 
+/** Decorative: the text beside it states the value. */
 export function ProgressRing({
   fraction,
   size,
-  strokeWidth = Math.round(size * STROKE_WIDTH_RATIO),
   color = 'primary',
   trackColor = 'inset',
-  label,
   children,
 }: ProgressRingProps) {
   const colors = useColors();
   const animatedFraction = useGrowth(fraction);
+  const strokeWidth = Math.round(size * STROKE_WIDTH_RATIO);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;
   const circleProps = {
@@ -52,10 +47,7 @@ export function ProgressRing({
   }));
 
   return (
-    <View
-      style={[styles.container, { width: size, height: size }]}
-      {...getProgressAccessibilityProps(label, fraction)}
-    >
+    <View style={[styles.container, { width: size, height: size }]}>
       <View style={styles.ring}>
         <Svg width={size} height={size}>
           <Circle {...circleProps} stroke={colors[trackColor]} />

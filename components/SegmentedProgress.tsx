@@ -1,27 +1,21 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getProgressAccessibilityProps } from './progressAccessibility';
 import { ProgressBar } from './ProgressBar';
 
 interface SegmentedProgressProps {
   completedCount: number;
   totalCount: number;
-  /** The accessibility label. */
-  label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
+/** Decorative: the text beside it states the value. */
 export function SegmentedProgress({
   completedCount,
   totalCount,
-  label,
   style,
 }: SegmentedProgressProps) {
   return (
-    <View
-      style={[styles.segments, style]}
-      {...getProgressAccessibilityProps(label, completedCount / totalCount)}
-    >
+    <View style={[styles.segments, style]}>
       {Array.from({ length: totalCount }, (_, index) => (
         <ProgressBar
           key={index}

@@ -3,6 +3,7 @@ import notifee, {
   type Notification,
   TriggerType,
 } from '@notifee/react-native';
+import pLimit from 'p-limit';
 import { AppRegistry } from 'react-native';
 import { z } from 'zod';
 
@@ -80,13 +81,8 @@ export function createScheduler(
   channelName: string,
   device: Pick<Device, 'getTimeZone'>,
 ): Reminders['replaceSchedule'] {
-  let lastUpdate: Promise<void> = Promise.resolve();
-
-  /** An update takes many native calls, and interleaved updates would keep stale reminders. */
-  function queueUpdate(update: () => Promise<void>): Promise<void> {
-    lastUpdate = lastUpdate.then(update, update);
-    return lastUpdate;
-  }
+  // An update takes many native calls, and interleaved updates would keep stale reminders.
+  const enqueueUpdate = pLimit(1);
 
   async function writeReminders(reminders: Reminder[]): Promise<void> {
     const timeZone = device.getTimeZone();
@@ -115,7 +111,7 @@ export function createScheduler(
   }
 
   const rescheduleReminders = () =>
-    queueUpdate(async () =>
+    enqueueUpdate(async () =>
       writeReminders(await readReminders(device.getTimeZone())),
     );
   AppRegistry.registerHeadlessTask(
@@ -123,5 +119,5 @@ export function createScheduler(
     () => rescheduleReminders,
   );
 
-  return reminders => queueUpdate(() => writeReminders(reminders));
+  return reminders => enqueueUpdate(() => writeReminders(reminders));
 }

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { Feedback } from 'domain/feedback';
 import type { SpeakingIndex } from 'domain/speakingIndex';
 import type { KeyValueStorage } from 'services/keyValueStorage/KeyValueStorage';
@@ -44,7 +46,7 @@ export class AccountStorage {
   private readonly keyPrefix: string;
   private savedData: AccountData | null = null;
   private savedMonths: string[] = [];
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly enqueueWrite = pLimit(1);
 
   constructor(storage: KeyValueStorage, uid: string) {
     this.storage = storage;
@@ -127,11 +129,6 @@ export class AccountStorage {
         keys.filter(key => key.startsWith(this.keyPrefix)),
       );
     });
-  }
-
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.lastWrite.then(write, write);
-    return this.lastWrite;
   }
 
   private async removeFeedbackOfDeletedSessions({

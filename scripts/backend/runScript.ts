@@ -28,9 +28,8 @@ export async function runScript(
 ): Promise<void> {
   const cleanups: Array<() => Promise<unknown>> = [];
   const controller = new AbortController();
-  for (const signalName of STOP_SIGNALS) {
-    process.on(signalName, () => controller.abort());
-  }
+  const abortScript = () => controller.abort();
+  STOP_SIGNALS.forEach(signalName => process.on(signalName, abortScript));
 
   await main({
     addCleanup: cleanUp => cleanups.unshift(async () => cleanUp()),
@@ -40,4 +39,5 @@ export async function runScript(
   for (const cleanUp of cleanups) {
     await cleanUp().catch(reportFailure);
   }
+  STOP_SIGNALS.forEach(signalName => process.off(signalName, abortScript));
 }

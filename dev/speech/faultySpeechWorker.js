@@ -1,3 +1,4 @@
+/* eslint-env es2020 */
 const speechWorker = require('./speechWorker');
 
 /** The first transcript word selects a fault: "crash" exits the thread and "hang" blocks it. */

@@ -1,7 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 
 import { alignTranscript } from 'functions/src/analysis/speech/alignTranscript';
-import { measureFrames } from 'functions/src/analysis/speech/frames';
 import { shortenSilences } from 'functions/src/analysis/speech/silences';
 import { isReliableAlignment } from 'functions/src/analysis/speech/transcriptMatch';
 
@@ -29,10 +28,7 @@ runCorpusCommand('fit:speech', async directory => {
         ? createCleanedTranscript(clip.words)
         : createCorruptedTranscript(clip.words, clip.id);
     clipCount++;
-    const { samples } = shortenSilences(
-      clip.samples,
-      measureFrames(clip.samples),
-    );
+    const { samples } = shortenSilences(clip.samples);
     const alignment = await alignTranscript({ samples, words });
     if (alignment && isReliableAlignment(alignment)) {
       examples.push(...labelCandidates(alignment, expectedIndexes));

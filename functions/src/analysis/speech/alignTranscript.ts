@@ -1,6 +1,6 @@
 import type { Alignment } from './Alignment';
+import { decodeInChunks } from './chunks';
 import { decodeSpeech, loadDictionary } from './decoder';
-import { buildGrammar } from './grammar';
 import { normaliseLevel } from './normaliseLevel';
 import { getPronunciations, type PronunciationLookup } from './pronunciation';
 import { analyseSpectra } from './spectrum';
@@ -19,9 +19,10 @@ export async function alignTranscript({
   }
   const lookUp = (dictionary ??= await loadDictionary());
   const pronunciations = words.map(word => getPronunciations(word, lookUp));
-  const { segments, spectrogram } = await decodeSpeech(
+  const { segments, spectrogram } = await decodeInChunks(
     normaliseLevel(samples),
-    buildGrammar(pronunciations),
+    pronunciations,
+    decodeSpeech,
   );
   const alignment = {
     segments,

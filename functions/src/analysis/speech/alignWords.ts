@@ -1,22 +1,16 @@
 import { alignTranscript } from './alignTranscript';
 import { detectFilledPauses, selectMissingFilledPauses } from './filledPauses';
-import type { Frame } from './frames';
 import { shortenSilences } from './silences';
 import type { AlignedWord, SpeechInput } from './SpeechAnalyser';
 import { isReliableAlignment } from './transcriptMatch';
 import { getWordTimings } from './wordTimings';
 
-export interface AlignmentInput extends SpeechInput {
-  frames: Frame[];
-}
-
 /** Times `words` and inserts the um and uh that they lack. Returns null when they do not match the audio. */
 export async function alignWords({
   samples,
   words,
-  frames,
-}: AlignmentInput): Promise<AlignedWord[] | null> {
-  const audio = shortenSilences(samples, frames);
+}: SpeechInput): Promise<AlignedWord[] | null> {
+  const audio = shortenSilences(samples);
   const alignment = await alignTranscript({ samples: audio.samples, words });
   if (!alignment) {
     return null;

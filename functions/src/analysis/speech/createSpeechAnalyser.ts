@@ -56,17 +56,14 @@ export function createSpeechAnalyser({
     async measureSpeech({ samples, words }) {
       const signal = AbortSignal.timeout(timeoutMs);
       // Separate tasks keep the frames when the alignment crashes or times out.
-      const frames =
-        (await runTask<Frame[]>('measureFrames', samples, signal)) ?? [];
-      const alignedWords = await runTask<AlignedWord[]>(
-        'alignWords',
-        { samples, words, frames },
-        signal,
-      );
+      const [frames, alignedWords] = await Promise.all([
+        runTask<Frame[]>('measureFrames', samples, signal),
+        runTask<AlignedWord[]>('alignWords', { samples, words }, signal),
+      ]);
       return {
         alignedWords,
-        pauses: findPauses(frames, alignedWords ?? []),
-        pitchSdSemitones: calculatePitchSd(frames),
+        pauses: findPauses(frames ?? [], alignedWords ?? []),
+        pitchSdSemitones: calculatePitchSd(frames ?? []),
         waveformPeaks: calculateWaveformPeaks(samples),
       };
     },

@@ -6,7 +6,12 @@ import createModule, { type Config, type Decoder } from 'soundswallower';
 import type { TimeRange } from 'domain/feedback';
 
 import { withTemporaryDirectory } from '../../withTemporaryDirectory';
-import { parseLabel, type GrammarFiles, type Label } from './grammar';
+import {
+  buildGrammar,
+  parseLabel,
+  type GrammarFiles,
+  type Label,
+} from './grammar';
 import type { PronunciationLookup } from './pronunciation';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
 import { roundTime } from './timeRange';
@@ -90,10 +95,10 @@ function initialiseWithGrammar(
 
 export async function decodeSpeech(
   samples: Float32Array,
-  grammar: GrammarFiles,
+  pronunciations: string[][],
 ): Promise<Decoding> {
   const decoder = await createDecoder(SEARCH_CONFIG);
-  await initialiseWithGrammar(decoder, grammar);
+  await initialiseWithGrammar(decoder, buildGrammar(pronunciations));
   decoder.start();
   decoder.process_audio(samples, false, true);
   // After stop() the decoder returns only a path that reaches the final state.

@@ -45,8 +45,8 @@ function splitWindows(samples: Float32Array): Float32Array[] {
 
 function calculateLevelDb(window: Float32Array): number {
   let energy = 0;
-  for (const sample of window) {
-    energy += sample * sample;
+  for (let index = 0; index < window.length; index++) {
+    energy += (window[index] ?? 0) ** 2;
   }
   return 10 * Math.log10(energy / window.length + POWER_FLOOR);
 }
@@ -59,17 +59,23 @@ export function measureSpeechLevelDb(samples: Float32Array): number {
   );
 }
 
-/** Returns FRAMES_PER_SEC frames for each second of `samples`. */
-export function measureFrames(samples: Float32Array): Frame[] {
-  const windows = splitWindows(samples);
-  if (windows.length === 0) {
+/** Returns the `levelDb` of each frame, without the cost of tracking pitch. */
+export function measureFrameLevels(samples: Float32Array): number[] {
+  const levels = splitWindows(samples).map(calculateLevelDb);
+  if (levels.length === 0) {
     return [];
   }
-  const speechLevelDb = measureSpeechLevelDb(samples);
+  const speechLevelDb = quantile(levels, SPEECH_LEVEL_QUANTILE);
+  return levels.map(levelDb => levelDb - speechLevelDb);
+}
+
+/** Returns FRAMES_PER_SEC frames for each second of `samples`. */
+export function measureFrames(samples: Float32Array): Frame[] {
+  const levels = measureFrameLevels(samples);
   const detector = PitchDetector.forFloat32Array(WINDOW_LENGTH);
-  return windows.map(window => {
+  return splitWindows(samples).map((window, index) => {
     const [pitchHz, clarity] = detector.findPitch(window, PITCH_SAMPLE_RATE_HZ);
-    const levelDb = calculateLevelDb(window) - speechLevelDb;
+    const levelDb = levels[index] ?? 0;
     const isVoiced =
       clarity >= MIN_CLARITY &&
       levelDb >= MIN_VOICED_LEVEL_DB &&

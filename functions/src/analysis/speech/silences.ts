@@ -1,13 +1,13 @@
 import type { TimeRange } from 'domain/feedback';
 
-import { FRAMES_PER_SEC, type Frame } from './frames';
+import { FRAMES_PER_SEC, measureFrameLevels } from './frames';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
 import { roundTime } from './timeRange';
 
 const SAMPLES_PER_FRAME = SAMPLE_RATE_HZ / FRAMES_PER_SEC;
 const MAX_SILENCE_LEVEL_DB = -30;
-/** The silence that is kept on each side of a sound: 0.4 s. */
-const MARGIN_FRAME_COUNT = 20;
+/** The silence that is kept on each side of a sound: 0.3 s. */
+const MARGIN_FRAME_COUNT = 15;
 
 export interface ShortenedAudio {
   samples: Float32Array;
@@ -16,17 +16,15 @@ export interface ShortenedAudio {
 }
 
 /** Long silences cost search time and bias the decoder's cepstral mean normalisation. */
-export function shortenSilences(
-  samples: Float32Array,
-  frames: readonly Frame[],
-): ShortenedAudio {
-  const keptIndexes = [...frames.keys()].filter(index =>
-    frames
+export function shortenSilences(samples: Float32Array): ShortenedAudio {
+  const levels = measureFrameLevels(samples);
+  const keptIndexes = [...levels.keys()].filter(index =>
+    levels
       .slice(
         Math.max(0, index - MARGIN_FRAME_COUNT),
         index + MARGIN_FRAME_COUNT + 1,
       )
-      .some(frame => frame.levelDb > MAX_SILENCE_LEVEL_DB),
+      .some(levelDb => levelDb > MAX_SILENCE_LEVEL_DB),
   );
   const keptSamples = new Float32Array(keptIndexes.length * SAMPLES_PER_FRAME);
   for (const [index, originalIndex] of keptIndexes.entries()) {

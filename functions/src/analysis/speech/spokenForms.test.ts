@@ -16,6 +16,7 @@ describe('getSpokenForms', () => {
     ['$20', 'twenty dollars'],
     ['£9.99', 'nine ninety nine'],
     ['€50k', 'fifty thousand euros'],
+    ['1,500', 'fifteen hundred'],
     ['1999', 'nineteen ninety nine'],
     ['2005', 'two thousand five'],
     ['2024', 'twenty twenty four'],

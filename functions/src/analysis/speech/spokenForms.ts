@@ -51,9 +51,12 @@ function spellInteger(digits: string): string[] {
     return [spellDigits(digits).replaceAll('zero', 'oh'), spellDigits(digits)];
   }
   const readings = [
-    toCardinal(digits, { hundredPairing: true }),
+    toCardinal(digits),
     toCardinal(digits, { and: true }).replace(/^one /, 'a '),
   ];
+  if (digits.endsWith('00')) {
+    readings.push(toCardinal(digits, { hundredPairing: true }));
+  }
   // Years and prices: "nineteen ninety-nine", "two fifty".
   if (/^\d{1,2}(?!00)\d\d$/.test(digits)) {
     readings.push(

@@ -15,6 +15,12 @@ function expectDoneStepCount(phone: Phone, expectedCount: number) {
   return expect(phone.getByText('Step done')).toHaveCount(expectedCount);
 }
 
+/** A sheet stays in the page during its closing animation, and the next one has the same button. */
+async function closeSheet(phone: Phone) {
+  await phone.pressButton('Got it');
+  await phone.page.getByText('Got it').waitFor({ state: 'detached' });
+}
+
 test('acceptance check 1: a new account completes the five steps and the Comparison, and a relaunch opens Home', async ({
   phone,
 }) => {
@@ -38,11 +44,11 @@ test('acceptance check 1: a new account completes the five steps and the Compari
   await expectDoneStepCount(phone, 3);
 
   await phone.pressButton('Learn the Daily Word');
-  await phone.pressButton('Got it');
+  await closeSheet(phone);
   await expectDoneStepCount(phone, 4);
 
   await phone.pressButton('Read the Daily Insight');
-  await phone.pressButton('Got it');
+  await closeSheet(phone);
   await expectDoneStepCount(phone, 5);
 
   await phone.pressButton('See how you compare');

@@ -7,11 +7,10 @@ import { createAccountData } from 'store/account/accountData';
 import { AccountStorage } from 'store/persistence/AccountStorage';
 import { saveActiveUid } from 'store/persistence/activeUid';
 
-import { saveCustomAnswer } from './adapters/recorder/customAnswer';
 import { clearStorage, listFilePaths } from './adapters/storage';
 import type { PreviewServices } from './createPreviewServices';
 import { closeApp, launchApp } from './phone/launchApp';
-import { advanceClock, updateSettings } from './settings';
+import { updateSettings } from './settings';
 
 /** Returns what the dev panel and the end-to-end tests can do to the phone from outside the app. */
 export function createPreviewControls(services: PreviewServices) {
@@ -42,9 +41,7 @@ export function createPreviewControls(services: PreviewServices) {
   return {
     services,
     listFilePaths,
-    saveCustomAnswer,
     updateSettings,
-    advanceClock,
     /** Creates the account again on the server. The app then restores it, as on a new phone. */
     signInToTestLogin,
     erasePhone: () =>

@@ -2,6 +2,6 @@ import './panel/layout.css';
 import './panel/controls.css';
 
 import { PreviewPage } from './panel/PreviewPage';
-import { renderInto } from './renderInto';
+import { renderIntoElement } from './renderIntoElement';
 
-renderInto('root', <PreviewPage />);
+renderIntoElement('root', <PreviewPage />);

@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
-
 import type { JSHandle, Locator, Page } from '@playwright/test';
 
 import type { PreviewControls } from 'dev/preview/createPreviewControls';
 import type { PreviewSettings } from 'dev/preview/PreviewSettings';
-import type { EpochMs } from 'domain/calendar';
+
+import { openTab, pressButton, type TabName } from './pageSteps';
 
 /** The app in one browser context, with the controls of the dev panel. */
 export class Phone {
@@ -37,14 +36,12 @@ export class Phone {
       .filter({ visible: true });
   }
 
-  async pressButton(name: string | RegExp): Promise<void> {
-    await this.page.getByRole('button', { name, exact: true }).click();
+  pressButton(name: string | RegExp): Promise<void> {
+    return pressButton(this.page, name);
   }
 
-  async openTab(
-    name: 'Home' | 'Index' | 'History' | 'Settings',
-  ): Promise<void> {
-    await this.page.getByRole('tab', { name }).click();
+  openTab(name: TabName): Promise<void> {
+    return openTab(this.page, name);
   }
 
   async updateSettings(changes: Partial<PreviewSettings>): Promise<void> {
@@ -53,35 +50,5 @@ export class Phone {
       ({ updateSettings }, value) => updateSettings(value),
       changes,
     );
-  }
-
-  /** Sets the clocks of this phone and the server, which keep running. */
-  async setClock(now: EpochMs): Promise<void> {
-    await this.updateSettings({ clockOffsetMs: now - Date.now() });
-  }
-
-  async advanceClock(durationMs: number): Promise<void> {
-    const controls = await this.getControls();
-    await controls.evaluate(
-      ({ advanceClock }, value) => advanceClock(value),
-      durationMs,
-    );
-  }
-
-  /** Makes the recorder supply the file at `recordingPath`, and the fake AI server `transcript`. */
-  async selectCustomAnswer(
-    recordingPath: string,
-    transcript: string,
-  ): Promise<void> {
-    const controls = await this.getControls();
-    await controls.evaluate(
-      ({ saveCustomAnswer }, answer) =>
-        saveCustomAnswer({
-          recording: new File([answer.bytes], 'recording'),
-          transcript: answer.transcript,
-        }),
-      { bytes: new Uint8Array(readFileSync(recordingPath)), transcript },
-    );
-    await this.updateSettings({ answer: 'custom' });
   }
 }

@@ -4,15 +4,10 @@ import type { DownloadUrlResponse } from 'domain/api';
 
 import type { Phone } from './Phone';
 
-/** From the wheel, draws today's challenge and opens the Record screen. */
-export async function spinAndOpenRecord(phone: Phone): Promise<void> {
-  await phone.pressButton('Spin');
-  await phone.pressButton('Record my answer');
-}
-
 export async function openRecordFromHome(phone: Phone): Promise<void> {
   await phone.pressButton('Spin the wheel');
-  await spinAndOpenRecord(phone);
+  await phone.pressButton('Spin');
+  await phone.pressButton('Record my answer');
 }
 
 /** Only the Feedback screen of a scored session has this button. */

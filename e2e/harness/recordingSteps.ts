@@ -3,7 +3,7 @@ import { MAX_RECORDING_SEC, type MediaKind } from 'domain/media';
 import type { Phone } from './Phone';
 
 /** On the Record screen, starts a recording and leaves it running with its timer at `elapsedSec`. */
-export async function startRecording(
+async function startRecording(
   phone: Phone,
   elapsedSec: number,
   kind: MediaKind = 'audio',

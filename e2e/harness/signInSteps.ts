@@ -12,10 +12,7 @@ export function createEmailAddress(): string {
 }
 
 /** Submits `email` on the Sign-in screen and returns the code that the SMTP server received. */
-export async function requestCode(
-  phone: Phone,
-  email: string,
-): Promise<string> {
+async function requestCode(phone: Phone, email: string): Promise<string> {
   await phone.page.getByRole('textbox', { name: 'E-mail' }).fill(email);
   await phone.pressButton('E-mail me a code');
   await phone.getByText('Check your e-mail').waitFor();
@@ -26,7 +23,7 @@ export async function requestCode(
   return signInCode.code;
 }
 
-export async function enterCode(phone: Phone, code: string): Promise<void> {
+async function enterCode(phone: Phone, code: string): Promise<void> {
   await phone.page.getByLabel('Six-digit code').fill(code);
 }
 

@@ -8,16 +8,13 @@ import {
   defineScreenshot,
   type ScreenshotState,
 } from '../harness/defineScreenshot';
+import { openTab } from '../harness/pageSteps';
 import { swipeLeft } from '../harness/swipeLeft';
 
 const SWIPED_ROW_INDEX = 2;
 
-function openHistory(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'History' }).click();
-}
-
 async function swipeRow(page: Page): Promise<void> {
-  await openHistory(page);
+  await openTab(page, 'History');
   await swipeLeft(
     page.getByRole('button', { name: / · / }).nth(SWIPED_ROW_INDEX),
   );
@@ -39,11 +36,11 @@ const listState: ScreenshotState = {
 
 defineScreenshot('history/empty', {
   account: createSeedAccount(),
-  steps: ({ page }) => openHistory(page),
+  steps: ({ page }) => openTab(page, 'History'),
 });
 defineScreenshot('history/list', {
   ...listState,
-  steps: ({ page }) => openHistory(page),
+  steps: ({ page }) => openTab(page, 'History'),
 });
 defineScreenshot('history/swiped', {
   ...listState,

@@ -7,6 +7,7 @@ import { createFailedSession, createSpunDraw } from 'dev/seed/sessions';
 import { createTestAccount } from 'dev/seed/testAccounts';
 
 import { defineScreenshot } from '../harness/defineScreenshot';
+import { openTab } from '../harness/pageSteps';
 
 const LONG_EMAIL =
   'alexandria.montgomery-featherstonehaugh@students.example.ac.uk';
@@ -47,13 +48,13 @@ defineScreenshot('long-content/title', {
       }),
     ],
   }),
-  steps: ({ page }) => page.getByRole('tab', { name: 'History' }).click(),
+  steps: ({ page }) => openTab(page, 'History'),
 });
 
 defineScreenshot('long-content/trend', {
   account: createTestAccount('three-years'),
   steps: async ({ page }) => {
-    await page.getByRole('tab', { name: 'Index' }).click();
+    await openTab(page, 'Index');
     await page.getByRole('radio', { name: /^Pace/ }).click();
   },
 });
@@ -62,7 +63,7 @@ defineScreenshot('long-content/email-settings', {
   account: createSeedAccount({
     user: { email: LONG_EMAIL, ...createSubscription('active') },
   }),
-  steps: ({ page }) => page.getByRole('tab', { name: 'Settings' }).click(),
+  steps: ({ page }) => openTab(page, 'Settings'),
 });
 
 defineScreenshot('long-content/email-code', {

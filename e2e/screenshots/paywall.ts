@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import type { StoreOutcome } from 'dev/fakeBilling';
 import {
   createSeedAccount,
@@ -10,13 +8,10 @@ import {
   defineScreenshot,
   type ScreenshotContext,
 } from '../harness/defineScreenshot';
+import { pressButton } from '../harness/pageSteps';
 
 function openSubscriptionLink(): void {
   window.history.replaceState(null, '', '/subscription');
-}
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function setOutcome(

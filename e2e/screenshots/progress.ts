@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createSeedAccount,
   createSubscription,
@@ -7,10 +5,7 @@ import {
 import { createTestAccount } from 'dev/seed/testAccounts';
 
 import { defineScreenshot } from '../harness/defineScreenshot';
-
-function openIndex(page: Page): Promise<void> {
-  return page.getByRole('tab', { name: 'Index' }).click();
-}
+import { openTab } from '../harness/pageSteps';
 
 const ACCOUNTS = {
   locked: createTestAccount('two-sessions'),
@@ -26,14 +21,14 @@ for (const [name, account] of Object.entries(ACCOUNTS)) {
   defineScreenshot(`index/${name}`, {
     account,
     isScrollable: name !== 'locked',
-    steps: ({ page }) => openIndex(page),
+    steps: ({ page }) => openTab(page, 'Index'),
   });
 }
 
 defineScreenshot('index/skill-sheet', {
   account: ACCOUNTS.free,
   steps: async ({ page }) => {
-    await openIndex(page);
+    await openTab(page, 'Index');
     await page.getByRole('button', { name: /^Biggest opportunity/ }).click();
   },
 });

@@ -7,16 +7,13 @@ import {
   type ScreenshotContext,
   type ScreenshotState,
 } from '../harness/defineScreenshot';
+import { pressButton } from '../harness/pageSteps';
 
 const LONGEST_PROMPT_CHALLENGE_ID = 'pitching-presence-5-b';
 
 interface RecordState extends ScreenshotState {
   /** A text that only this state shows. */
   expectedText: string | RegExp;
-}
-
-function pressButton({ page }: ScreenshotContext, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 async function selectMode({ page }: ScreenshotContext, kind: MediaKind) {
@@ -32,7 +29,7 @@ async function recordForSeconds(
   kind: MediaKind = 'video',
 ) {
   await selectMode(context, kind);
-  await pressButton(context, 'Start recording');
+  await pressButton(context.page, 'Start recording');
   await context.page.waitForFunction(
     ({ recorder }) => recorder.isRecording(),
     context.services,
@@ -56,8 +53,8 @@ function defineRecordScreenshot(
     account: createSeedAccount({ draws: [createSpunDraw()] }),
     ...state,
     async steps(context) {
-      await pressButton(context, 'Open my challenge');
-      await pressButton(context, 'Record my answer');
+      await pressButton(context.page, 'Open my challenge');
+      await pressButton(context.page, 'Record my answer');
       await steps?.(context);
       await context.page.getByText(expectedText).waitFor();
     },
@@ -100,7 +97,7 @@ for (const kind of MEDIA_KINDS) {
   defineRecordScreenshot(`${kind}-countdown`, {
     async steps(context) {
       await selectMode(context, kind);
-      await pressButton(context, 'Start recording');
+      await pressButton(context.page, 'Start recording');
     },
     expectedText: 'Get ready',
   });
@@ -124,7 +121,7 @@ for (const kind of MEDIA_KINDS) {
 defineRecordScreenshot('too-short', {
   async steps(context) {
     await recordForSeconds(context, 12);
-    await pressButton(context, 'Stop recording');
+    await pressButton(context.page, 'Stop recording');
   },
   expectedText: 'Too short to score',
 });
@@ -147,7 +144,7 @@ for (const [name, buttonName] of [
   defineRecordScreenshot(name, {
     async steps(context) {
       await recordForSeconds(context, 42);
-      await pressButton(context, buttonName);
+      await pressButton(context.page, buttonName);
     },
     expectedText: 'Keep recording',
   });
@@ -164,7 +161,7 @@ defineRecordScreenshot('save-failed', {
     await context.services.evaluate(({ keyValueStorage }) =>
       keyValueStorage.setWriteError(new Error('Disk full')),
     );
-    await pressButton(context, 'Stop recording');
+    await pressButton(context.page, 'Stop recording');
   },
   isErrorExpected: true,
   expectedText: "We couldn't finish saving",

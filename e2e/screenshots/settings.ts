@@ -11,9 +11,10 @@ import {
   defineScreenshot,
   type ScreenshotState,
 } from '../harness/defineScreenshot';
+import { openTab } from '../harness/pageSteps';
 
 async function openSettings(page: Page, buttonNames: string[]): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click();
+  await openTab(page, 'Settings');
   for (const name of buttonNames) {
     await page.getByRole('button', { name }).click();
   }

@@ -5,6 +5,7 @@ import { parseReleaseConfig } from 'services/config/parseReleaseConfig';
 
 import { releaseConfig } from '../../releaseConfig';
 import { runScript } from '../backend/runScript';
+import { formatMegabytes } from '../bench/format';
 import {
   buildFunctions,
   PRODUCTION_FUNCTIONS,
@@ -12,11 +13,9 @@ import {
 import { buildAppBundle } from './buildAppBundle';
 import { checkSources } from './checkSources';
 
-const BYTES_PER_MEGABYTE = 1_000_000;
-
 function printSize(label: string, filePath: string): void {
-  const megabytes = statSync(filePath).size / BYTES_PER_MEGABYTE;
-  console.log(`${label.padEnd(24)} ${megabytes.toFixed(2).padStart(6)} MB`);
+  const size = formatMegabytes(statSync(filePath).size);
+  console.log(`${label.padEnd(24)} ${size.padStart(9)}`);
 }
 
 /** A fresh clone has no settings and must still bundle, so this is only a warning. */

@@ -5,7 +5,7 @@ import type { Root } from 'react-dom/client';
 import type { AppServices } from 'services/AppServices';
 
 import { App } from '../../../App';
-import { renderInto } from '../renderInto';
+import { renderIntoElement } from '../renderIntoElement';
 import { SystemBars } from './SystemBars';
 
 const PAGE_PATH = location.pathname;
@@ -16,8 +16,8 @@ export async function launchApp(services: AppServices): Promise<void> {
   // A phone has its fonts before the first layout.
   await Promise.all([...document.fonts].map(font => font.load()));
   roots = [
-    renderInto('root', <App services={services} />),
-    renderInto('system-bars', <SystemBars services={services} />),
+    renderIntoElement('root', <App services={services} />),
+    renderIntoElement('system-bars', <SystemBars services={services} />),
   ];
 }
 

@@ -1,6 +1,6 @@
 import type { Alignment } from './Alignment';
 import { decodeInChunks } from './chunks';
-import { decodeSpeech, loadDictionary } from './decoder';
+import { decodeSpeech, loadDictionary, loadModule } from './decoder';
 import { normaliseLevel } from './normaliseLevel';
 import { getPronunciations, type PronunciationLookup } from './pronunciation';
 import { analyseSpectra } from './spectrum';
@@ -19,10 +19,11 @@ export async function alignTranscript({
   }
   const lookUp = (dictionary ??= await loadDictionary());
   const pronunciations = words.map(word => getPronunciations(word, lookUp));
+  const soundswallower = await loadModule();
   const { segments, spectrogram } = await decodeInChunks(
     normaliseLevel(samples),
     pronunciations,
-    decodeSpeech,
+    (...chunk) => decodeSpeech(soundswallower, ...chunk),
   );
   const alignment = {
     segments,

@@ -37,7 +37,7 @@ describe('decodeInChunks', () => {
   it('decodes a long recording in overlapping chunks', async () => {
     const { chunkDurationsSec } = await decodeSteadySpeech(120);
 
-    expect(chunkDurationsSec).toEqual([30, 30, 64]);
+    expect(chunkDurationsSec).toEqual([20, 20, 20, 20, 44]);
   });
 
   it('returns each word once, at its time in the recording', async () => {
@@ -57,6 +57,6 @@ describe('decodeInChunks', () => {
   it('decodes at once when a chunk exhausts the words of its grammar', async () => {
     const { chunkDurationsSec } = await decodeSteadySpeech(120, 4);
 
-    expect(chunkDurationsSec).toEqual([30, 120]);
+    expect(chunkDurationsSec).toEqual([20, 120]);
   });
 });

@@ -3,10 +3,10 @@ import { getSpectrumIndex } from './spectrum';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
 import { roundTime } from './timeRange';
 
-const CHUNK_SEC = 30;
+const CHUNK_SEC = 20;
 /** The path near the end of a chunk is provisional, because later audio can change it. */
-const PROVISIONAL_SEC = 1.5;
-const MAX_OVERLAP_SEC = 5;
+const PROVISIONAL_SEC = 1;
+const MAX_OVERLAP_SEC = 3;
 /** A chunk's grammar has this multiple of the words that the average rate predicts, plus the margin. */
 const WORD_COUNT_FACTOR = 1.5;
 const WORD_COUNT_MARGIN = 25;

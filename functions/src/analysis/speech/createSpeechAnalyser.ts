@@ -12,6 +12,11 @@ import { calculateWaveformPeaks } from './waveform';
 
 /** Bounds memory: each thread holds its own acoustic model and search history. */
 const MAX_THREAD_COUNT = 2;
+/** A small heap is collected sooner, which also releases the audio buffers that it references. */
+const THREAD_HEAP_LIMITS = {
+  maxYoungGenerationSizeMb: 8,
+  maxOldGenerationSizeMb: 128,
+};
 const DEFAULT_TIMEOUT_MS = 30_000;
 const IDLE_TIMEOUT_MS = 60_000;
 
@@ -36,6 +41,7 @@ export function createSpeechAnalyser({
     minThreads: 0,
     maxThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
     idleTimeout: IDLE_TIMEOUT_MS,
+    resourceLimits: THREAD_HEAP_LIMITS,
   });
 
   /** Returns null on failure. Piscina replaces a thread that crashed or was aborted. */

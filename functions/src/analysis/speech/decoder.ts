@@ -1,7 +1,11 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import createModule, { type Config, type Decoder } from 'soundswallower';
+import createModule, {
+  type Config,
+  type Decoder,
+  type SoundSwallowerModule,
+} from 'soundswallower';
 
 import type { TimeRange } from 'domain/feedback';
 
@@ -48,11 +52,18 @@ const SEARCH_CONFIG: Config = {
 /** The decoder rounds a likelihood to three decimals, so a smaller one arrives as 0. */
 const MIN_LIKELIHOOD = 0.0005;
 
-/** WebAssembly memory never shrinks, so each decoder has its own module, which is collected with it. */
-async function createDecoder(config: Config): Promise<Decoder> {
+/** WebAssembly memory never shrinks and a decoder leaks some, so each recording loads its own module. */
+export async function loadModule(): Promise<SoundSwallowerModule> {
   const soundswallower = await createModule();
   // Each module registers a listener on this thread that only rethrows, but retains the module.
   process.removeAllListeners('uncaughtException');
+  return soundswallower;
+}
+
+function createDecoder(
+  soundswallower: SoundSwallowerModule,
+  config: Config,
+): Decoder {
   return new soundswallower.Decoder({
     hmm: MODEL_DIRECTORY,
     samprate: SAMPLE_RATE_HZ,
@@ -62,7 +73,7 @@ async function createDecoder(config: Config): Promise<Decoder> {
 }
 
 export async function loadDictionary(): Promise<PronunciationLookup> {
-  const decoder = await createDecoder({});
+  const decoder = createDecoder(await loadModule(), {});
   await decoder.initialize();
   return word =>
     ['', '(2)', '(3)', '(4)'].flatMap(
@@ -94,10 +105,11 @@ function initialiseWithGrammar(
 }
 
 export async function decodeSpeech(
+  soundswallower: SoundSwallowerModule,
   samples: Float32Array,
   pronunciations: string[][],
 ): Promise<Decoding> {
-  const decoder = await createDecoder(SEARCH_CONFIG);
+  const decoder = createDecoder(soundswallower, SEARCH_CONFIG);
   await initialiseWithGrammar(decoder, buildGrammar(pronunciations));
   decoder.start();
   decoder.process_audio(samples, false, true);
@@ -109,6 +121,7 @@ export async function decodeSpeech(
     nfr: rowCount,
     nfeat: bandCount,
   } = decoder.spectrogram(samples);
+  decoder.delete();
   return {
     segments: entries.map(
       ({ t: symbol, b: startSec, d: durationSec, p: likelihood }) => ({

@@ -1,7 +1,8 @@
+import { roundToHundredths } from 'domain/rounding';
+
 import type { Decoding, Segment } from './decoder';
 import { getSpectrumIndex } from './spectrum';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
-import { roundTime } from './timeRange';
 
 const CHUNK_SEC = 20;
 /** The path near the end of a chunk is provisional, because later audio can change it. */
@@ -43,8 +44,8 @@ function shiftSegment(
     ...(segment.kind === 'word'
       ? { ...segment, wordIndex: segment.wordIndex + wordOffset }
       : segment),
-    startSec: roundTime(segment.startSec + offsetSec),
-    endSec: roundTime(segment.endSec + offsetSec),
+    startSec: roundToHundredths(segment.startSec + offsetSec),
+    endSec: roundToHundredths(segment.endSec + offsetSec),
   };
 }
 

@@ -17,8 +17,7 @@ const THREAD_HEAP_LIMITS = {
   maxYoungGenerationSizeMb: 8,
   maxOldGenerationSizeMb: 128,
 };
-const DEFAULT_TIMEOUT_MS = 30_000;
-const IDLE_TIMEOUT_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 60_000;
 
 export interface SpeechAnalyserSettings {
   /** The absolute path of the bundled speechWorker.ts. */
@@ -40,9 +39,14 @@ export function createSpeechAnalyser({
     filename: workerPath,
     minThreads: 0,
     maxThreads: Math.min(MAX_THREAD_COUNT, availableParallelism()),
-    idleTimeout: IDLE_TIMEOUT_MS,
+    // A new thread takes about 1 s to load the aligner. An idle one does not keep the process alive.
+    idleTimeout: Infinity,
     resourceLimits: THREAD_HEAP_LIMITS,
   });
+  // Without a listener, the failure of an idle thread would end the process.
+  pool.on('error', error =>
+    warn('Speech thread failed', { reason: String(error) }),
+  );
 
   /** Returns null on failure. Piscina replaces a thread that crashed or was aborted. */
   async function runTask<Result>(

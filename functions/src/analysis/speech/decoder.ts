@@ -8,6 +8,7 @@ import createModule, {
 } from 'soundswallower';
 
 import type { TimeRange } from 'domain/feedback';
+import { roundToHundredths } from 'domain/rounding';
 
 import { withTemporaryDirectory } from '../../withTemporaryDirectory';
 import {
@@ -18,7 +19,6 @@ import {
 } from './grammar';
 import type { PronunciationLookup } from './pronunciation';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
-import { roundTime } from './timeRange';
 
 export type Segment = Label &
   TimeRange & {
@@ -127,7 +127,7 @@ export async function decodeSpeech(
       ({ t: symbol, b: startSec, d: durationSec, p: likelihood }) => ({
         ...parseLabel(symbol),
         startSec,
-        endSec: roundTime(startSec + durationSec),
+        endSec: roundToHundredths(startSec + durationSec),
         score: Math.log(Math.max(likelihood, MIN_LIKELIHOOD)) / durationSec,
       }),
     ),

@@ -1,5 +1,7 @@
 import { quantile, standardDeviation } from 'simple-statistics';
 
+import { roundToHundredths } from 'domain/rounding';
+
 import type { Frame } from './frames';
 
 /** One second of voiced audio. */
@@ -21,5 +23,5 @@ export function calculatePitchSd(frames: readonly Frame[]): number | null {
   const semitones = pitches
     .filter(pitchHz => pitchHz >= minPitchHz && pitchHz <= maxPitchHz)
     .map(convertToSemitones);
-  return Math.round(standardDeviation(semitones) * 100) / 100;
+  return roundToHundredths(standardDeviation(semitones));
 }

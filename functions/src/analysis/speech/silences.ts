@@ -1,8 +1,8 @@
 import type { TimeRange } from 'domain/feedback';
+import { roundToHundredths } from 'domain/rounding';
 
 import { FRAMES_PER_SEC, measureFrameLevels } from './frames';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
-import { roundTime } from './timeRange';
 
 const SAMPLES_PER_FRAME = SAMPLE_RATE_HZ / FRAMES_PER_SEC;
 const MAX_SILENCE_LEVEL_DB = -30;
@@ -46,8 +46,8 @@ export function shortenSilences(samples: Float32Array): ShortenedAudio {
       const removedSec =
         ((keptIndexes[index] ?? index) - index) / FRAMES_PER_SEC;
       return {
-        startSec: roundTime(startSec + removedSec),
-        endSec: roundTime(endSec + removedSec),
+        startSec: roundToHundredths(startSec + removedSec),
+        endSec: roundToHundredths(endSec + removedSec),
       };
     },
   };

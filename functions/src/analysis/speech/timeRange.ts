@@ -1,10 +1,7 @@
 import type { TimeRange } from 'domain/feedback';
+import { roundToHundredths } from 'domain/rounding';
 
-/** Rounds to the aligner's 10 ms resolution, which removes floating-point error. */
-export function roundTime(timeSec: number): number {
-  return Math.round(timeSec * 100) / 100;
-}
-
+/** Rounded to the aligner's 10 ms resolution, which removes floating-point error. */
 export function getDurationSec({ startSec, endSec }: TimeRange): number {
-  return roundTime(endSec - startSec);
+  return roundToHundredths(endSec - startSec);
 }

@@ -1,3 +1,5 @@
+import { roundToHundredths } from 'domain/rounding';
+
 const WAVEFORM_PEAK_COUNT = 200;
 
 /** Returns the peak amplitude of each of WAVEFORM_PEAK_COUNT equal intervals, scaled so that the highest is 1. */
@@ -14,5 +16,5 @@ export function calculateWaveformPeaks(samples: Float32Array): number[] {
   const maxPeak = Math.max(...peaks);
   return maxPeak === 0
     ? peaks
-    : peaks.map(peak => Math.round((peak / maxPeak) * 100) / 100);
+    : peaks.map(peak => roundToHundredths(peak / maxPeak));
 }

@@ -29,3 +29,16 @@ it('keeps the Auth users of two project ids apart', async () => {
   expect((await auth.listUsers()).users).toHaveLength(1);
   expect((await otherAuth.listUsers()).users).toHaveLength(0);
 });
+
+it('retries a transaction that the emulator reports as closed', async () => {
+  const operation = jest
+    .fn()
+    .mockRejectedValueOnce(
+      new Error('3 INVALID_ARGUMENT: Transaction is invalid or closed.'),
+    )
+    .mockResolvedValue('committed');
+
+  expect(
+    await getFirestore(createIsolatedApp()).runTransaction(operation),
+  ).toBe('committed');
+});

@@ -8,8 +8,10 @@ import {
   cert,
   initializeApp,
 } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { DEV_PROJECT_ID } from '../ports';
+import { retryClosedTransactions } from './retryClosedTransactions';
 import { getServiceAccount } from './serviceAccount';
 
 /** The explicit credential keeps firebase-admin from searching for a default one. */
@@ -19,5 +21,7 @@ export function getAdminAppOptions(projectId = DEV_PROJECT_ID): AppOptions {
 
 /** Connects to the emulators, which keep separate data for each `demo-` project id. */
 export function createAdminApp(projectId = DEV_PROJECT_ID): App {
-  return initializeApp(getAdminAppOptions(projectId), randomUUID());
+  const app = initializeApp(getAdminAppOptions(projectId), randomUUID());
+  retryClosedTransactions(getFirestore(app));
+  return app;
 }

@@ -27,9 +27,10 @@ function listUnsharedMonths(
   if (records === otherRecords) {
     return [];
   }
-  return Object.entries(records)
-    .filter(([key, record]) => otherRecords[key] !== record)
-    .map(([, record]) => getMonth(record));
+  return Object.keys(records)
+    .filter(key => records[key] !== otherRecords[key])
+    .flatMap(key => records[key] ?? [])
+    .map(getMonth);
 }
 
 /** Returns the new content of each `YYYY-MM` month that differs between the two histories. */

@@ -14,7 +14,7 @@ const MAX_PITCH_HZ = 600;
 const MIN_CLARITY = 0.8;
 /** A periodic frame below this level is hum or a distant voice. */
 const MIN_VOICED_LEVEL_DB = -30;
-const SPEECH_LEVEL_QUANTILE = 0.95;
+export const SPEECH_LEVEL_QUANTILE = 0.95;
 /** Keeps the level of digital silence finite. */
 const POWER_FLOOR = 1e-10;
 
@@ -74,11 +74,13 @@ export function measureFrames(samples: Float32Array): Frame[] {
   const levels = measureFrameLevels(samples);
   const detector = PitchDetector.forFloat32Array(WINDOW_LENGTH);
   return splitWindows(samples).map((window, index) => {
-    const [pitchHz, clarity] = detector.findPitch(window, PITCH_SAMPLE_RATE_HZ);
     const levelDb = levels[index] ?? 0;
+    if (levelDb < MIN_VOICED_LEVEL_DB) {
+      return { pitchHz: null, levelDb };
+    }
+    const [pitchHz, clarity] = detector.findPitch(window, PITCH_SAMPLE_RATE_HZ);
     const isVoiced =
       clarity >= MIN_CLARITY &&
-      levelDb >= MIN_VOICED_LEVEL_DB &&
       pitchHz >= MIN_PITCH_HZ &&
       pitchHz <= MAX_PITCH_HZ;
     return { pitchHz: isVoiced ? pitchHz : null, levelDb };

@@ -20,6 +20,26 @@ describe('shortenSilences', () => {
     expect(shortenGap(10).samples.length / 16_000).toBeCloseTo(2.6, 1);
   });
 
+  it('shortens a silence that is 99% of the recording', () => {
+    expect(shortenGap(178).samples.length / 16_000).toBeCloseTo(2.6, 1);
+  });
+
+  it('shortens 10 s of hum that is 26 dB below the speech', () => {
+    const hum = createTone(10, { pitchHz: 50, amplitude: 0.025 });
+
+    const { samples } = shortenSilences(
+      concatenateSignals(createTone(1), hum, createTone(1)),
+    );
+
+    expect(samples.length / 16_000).toBeCloseTo(2.6, 1);
+  });
+
+  it('keeps 10 s of sound at a constant level', () => {
+    const { samples } = shortenSilences(createTone(10));
+
+    expect(samples.length / 16_000).toBeCloseTo(10, 1);
+  });
+
   it('keeps a silence of 0.5 s', () => {
     expect(shortenGap(0.5).samples.length / 16_000).toBeCloseTo(2.5, 1);
   });

@@ -2,7 +2,10 @@ import type { Alignment } from './Alignment';
 import { decodeInChunks } from './chunks';
 import { decodeSpeech, loadDictionary, loadModule } from './decoder';
 import { normaliseLevel } from './normaliseLevel';
-import { getPronunciations, type PronunciationLookup } from './pronunciation';
+import {
+  getTranscriptPronunciations,
+  type PronunciationLookup,
+} from './pronunciation';
 import { analyseSpectra } from './spectrum';
 import type { SpeechInput } from './SpeechAnalyser';
 import { isPlausibleWordRate, matchesTranscript } from './transcriptMatch';
@@ -18,7 +21,7 @@ export async function alignTranscript({
     return null;
   }
   const lookUp = (dictionary ??= await loadDictionary());
-  const pronunciations = words.map(word => getPronunciations(word, lookUp));
+  const pronunciations = getTranscriptPronunciations(words, lookUp);
   const soundswallower = await loadModule();
   const { segments, spectrogram } = await decodeInChunks(
     normaliseLevel(samples),

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 
-import { getPronunciations } from './pronunciation';
+import {
+  getPronunciations,
+  getTranscriptPronunciations,
+} from './pronunciation';
 
 const DICTIONARY = new Map([
   ['the', ['DH AH', 'DH IY']],
@@ -9,11 +12,17 @@ const DICTIONARY = new Map([
   ['t.', ['T IY']],
   ['color', ['K AH L ER']],
   ['cloud', ['K L AW D']],
+  ['billion', ['B IH L Y AH N']],
+  ['pounds', ['P AW N D Z']],
   ['flare', ['F L EH R']],
 ]);
 
+function lookUpTerm(term) {
+  return DICTIONARY.get(term) ?? [];
+}
+
 function pronounceWord(word) {
-  return getPronunciations(word, term => DICTIONARY.get(term) ?? []);
+  return getPronunciations(word, lookUpTerm);
 }
 
 describe('getPronunciations', () => {
@@ -56,5 +65,26 @@ describe('getPronunciations', () => {
         expect(pronounceWord(word).join(' ')).toMatch(/^[A-Z+]+( [A-Z]+)*$/);
       }),
     );
+  });
+});
+
+describe('getTranscriptPronunciations', () => {
+  it('adds the letter names for capitals among lower-case words', () => {
+    expect(getTranscriptPronunciations(['the', 'IT'], lookUpTerm)[1]).toEqual([
+      'IH T',
+      'AY T IY',
+    ]);
+  });
+
+  it('adds no letter names when the whole transcript is in capitals', () => {
+    expect(getTranscriptPronunciations(['THE', 'IT'], lookUpTerm)[1]).toEqual([
+      'IH T',
+    ]);
+  });
+
+  it('allows "pounds" after the "billion" of "£2 billion"', () => {
+    expect(
+      getTranscriptPronunciations(['£2', 'billion.'], lookUpTerm)[1],
+    ).toEqual(['B IH L Y AH N P AW N D Z', 'B IH L Y AH N']);
   });
 });

@@ -1,7 +1,11 @@
 import { getFilledPause } from 'domain/fillers';
 
 import { approximatePhones } from './letterToSound';
-import { combineAlternatives, getSpokenForms } from './spokenForms';
+import {
+  combineAlternatives,
+  copyCurrencyToScaleWords,
+  getSpokenForms,
+} from './spokenForms';
 
 /** Returns each pronunciation of a lower-case word as ARPAbet phones separated by spaces. */
 export type PronunciationLookup = (word: string) => string[];
@@ -55,4 +59,15 @@ export function getPronunciations(
   return pronunciations.length > 0
     ? [...new Set(pronunciations)]
     : [UNKNOWN_SPEECH_PHONE];
+}
+
+/** Returns the pronunciations of each word. Capitals mark an initialism only if `words` also have lower case. */
+export function getTranscriptPronunciations(
+  words: readonly string[],
+  lookUp: PronunciationLookup,
+): string[][] {
+  const hasLowerCase = words.some(word => /\p{Ll}/u.test(word));
+  return copyCurrencyToScaleWords(words).map(word =>
+    getPronunciations(hasLowerCase ? word : word.toLowerCase(), lookUp),
+  );
 }

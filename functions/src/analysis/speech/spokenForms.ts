@@ -13,6 +13,10 @@ const CURRENCY_NAMES: Record<string, string> = {
   '₹': 'rupees',
 };
 
+const SCALE_WORD_PATTERN = /^(thousand|million|billion|trillion)\b/i;
+/** A whole amount and a fraction other than .00, without a suffix such as the m of "1.25m". */
+const PRICE_PATTERN = /^\W*(\d{1,12})\.(?!00)(\d\d)\W*$/;
+
 const ABBREVIATION_READINGS = new Map([
   ['%', ['percent']],
   ['&', ['and']],
@@ -91,12 +95,39 @@ function spellPart(part: string): string[] {
   return isOrdinal ? [toOrdinal(digits)] : readings;
 }
 
+function findCurrencySymbol(word: string): string {
+  return /\p{Sc}/u.exec(word)?.[0] ?? '';
+}
+
+/** Returns the readings of a price that name the currency before the fraction, or the fraction's unit. */
+function spellPrice(text: string, currencyName: string): string[] {
+  const [, wholeDigits, fractionDigits] = PRICE_PATTERN.exec(text) ?? [];
+  if (!wholeDigits || !fractionDigits) {
+    return [];
+  }
+  const whole = `${toCardinal(Number(wholeDigits))} ${currencyName}`;
+  const fraction = toCardinal(Number(fractionDigits));
+  const fractionUnit = currencyName === 'pounds' ? 'pence' : 'cents';
+  return Number(wholeDigits) === 0
+    ? [`${fraction} ${fractionUnit}`]
+    : [`${whole} ${fraction}`, `${whole} and ${fraction} ${fractionUnit}`];
+}
+
+/** The currency of "$5 million" is said after the scale word, so that word becomes "$million". */
+export function copyCurrencyToScaleWords(words: readonly string[]): string[] {
+  return words.map((word, index) =>
+    SCALE_WORD_PATTERN.test(word)
+      ? findCurrencySymbol(words[index - 1] ?? '') + word
+      : word,
+  );
+}
+
 /**
  * Returns the ways to say a transcript word, each as lower-case ASCII words separated by
  * spaces: "$5" gives "five dollars" and "five". A word with nothing to say gives none.
  */
 export function getSpokenForms(word: string): string[] {
-  const currencyName = CURRENCY_NAMES[/\p{Sc}/u.exec(word)?.[0] ?? ''];
+  const currencyName = CURRENCY_NAMES[findCurrencySymbol(word)];
   const text = anyAscii(
     word.replace(/[\p{Sc}\p{Sk}\p{So}]/gu, symbol =>
       symbol === '°' ? ' deg ' : '',
@@ -106,8 +137,11 @@ export function getSpokenForms(word: string): string[] {
     // Thousands separators and the minutes of "9:00" are not spoken.
     .replace(/(?<=\d)(,(?=\d{3})|:00)/g, '');
   const parts = (text.match(PART_PATTERN) ?? []).map(spellPart);
-  if (currencyName) {
-    parts.push([currencyName, '']);
-  }
-  return combineAlternatives(parts).map(form => form.replaceAll('-', ' '));
+  const forms = currencyName
+    ? [
+        ...combineAlternatives([...parts, [currencyName, '']]),
+        ...spellPrice(text, currencyName),
+      ]
+    : combineAlternatives(parts);
+  return forms.map(form => form.replaceAll('-', ' '));
 }

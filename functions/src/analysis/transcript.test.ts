@@ -55,6 +55,12 @@ describe('buildTranscript', () => {
     expect(sentences[0].quotation).toBe('I rang, uh, all of them.');
   });
 
+  it('keeps "the ER" at the end of a quotation', () => {
+    const { sentences } = buildTranscript('I drove him to the ER.', []);
+
+    expect(sentences[0].quotation).toBe('I drove him to the ER.');
+  });
+
   it('has one word timing per word of any restored transcript', () => {
     fc.assert(
       fc.property(alignmentArbitrary, ({ transcription, alignedWords }) => {

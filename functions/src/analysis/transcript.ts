@@ -1,5 +1,5 @@
 import type { WordRange, WordTiming } from 'domain/feedback';
-import { getFilledPause } from 'domain/fillers';
+import { findFillers, getFilledPause } from 'domain/fillers';
 import { splitSentences } from 'domain/sentences';
 import { type Token, tokeniseTranscript } from 'domain/words';
 
@@ -47,7 +47,11 @@ function quoteWords(
   transcription: string,
   words: TranscribedWord[],
 ): Pick<Sentence, 'quotation' | 'quotationRange'> {
-  const isLexical = (word: Token) => getFilledPause(word.term) === null;
+  const filledPauseIndexes = findFillers(words, [])
+    .filter(filler => getFilledPause(filler.word))
+    .map(filler => filler.startIndex);
+  const isLexical = (_: Token, index: number) =>
+    !filledPauseIndexes.includes(index);
   const first = words.find(isLexical) ?? words[0];
   const last = words.findLast(isLexical) ?? first;
   if (!first || !last) {

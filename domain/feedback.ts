@@ -95,7 +95,11 @@ export function removeProFields(feedback: Feedback): Feedback {
   return freeFeedback;
 }
 
-export function isLongPause({ startSec, endSec }: TimeRange): boolean {
-  // Times have 10 ms resolution; rounding removes the floating-point error of the subtraction.
-  return roundToHundredths(endSec - startSec) >= LONG_PAUSE_SEC;
+/** Times have 10 ms resolution; rounding removes the floating-point error of the subtraction. */
+export function getDurationSec({ startSec, endSec }: TimeRange): number {
+  return roundToHundredths(endSec - startSec);
+}
+
+export function isLongPause(pause: TimeRange): boolean {
+  return getDurationSec(pause) >= LONG_PAUSE_SEC;
 }

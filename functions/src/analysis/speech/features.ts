@@ -1,10 +1,11 @@
 import { mean, median, sum } from 'simple-statistics';
 
+import { getDurationSec } from 'domain/feedback';
+
 import type { Alignment, WordSegment } from './Alignment';
 import type { Candidate } from './candidates';
 import type { Segment } from './decoder';
 import { calculateDistance, getSpectrumIndex } from './spectrum';
-import { getDurationSec } from './timeRange';
 
 const MAX_STEADY_CHANGE_RATE = 0.6;
 /** The vowel of a sound is the part within this range of its peak level. */

@@ -1,8 +1,7 @@
-import { MIN_PAUSE_SEC, type TimeRange } from 'domain/feedback';
+import { getDurationSec, MIN_PAUSE_SEC, type TimeRange } from 'domain/feedback';
 
 import { FRAMES_PER_SEC, type Frame } from './frames';
 import { findRuns } from './runs';
-import { getDurationSec } from './timeRange';
 
 /** A shorter periodic sound is a click or a creak, not a syllable. */
 const MIN_SYLLABLE_FRAME_COUNT = 4;

@@ -1,9 +1,10 @@
 import { sum } from 'simple-statistics';
 
+import { getDurationSec } from 'domain/feedback';
+
 import type { Alignment } from './Alignment';
 import { getSpectrumIndex, type Spectrum } from './spectrum';
 import { SAMPLE_RATE_HZ, type SpeechInput } from './SpeechAnalyser';
-import { getDurationSec } from './timeRange';
 
 const MAX_WORDS_PER_SEC = 8;
 const MIN_ALIGNED_WORD_FRACTION = 0.8;

@@ -77,3 +77,7 @@ defineHomeScreenshot('insight-sheet', {
   steps: ({ page }) =>
     page.getByRole('button', { name: 'Daily Insight' }).click(),
 });
+
+defineHomeScreenshot('reminder-offer', {
+  account: createSeedAccount({ sessions: [createScoredSession()] }),
+});

@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mic from 'lucide-react-native/icons/mic';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -12,7 +13,7 @@ import { selectIsTodayCompleted } from 'store/selectors';
 
 import { useLateResult } from './useLateResult';
 
-/** Shows the most important of: a kept draft, no connection, a late result, a lost streak. */
+/** Shows the most important of: a kept draft, no connection, a late result, a lost streak, the reminder offer. */
 export function HomeNotice() {
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
@@ -20,6 +21,12 @@ export function HomeNotice() {
   const isOnline = useAccountState(state => state.isOnline);
   const streak = useAccountState(state => state.streak);
   const isRecorded = useAccountState(selectIsTodayCompleted);
+  const hasReminder = useAccountState(
+    state => state.user.reminderTime !== null,
+  );
+  const isFirstScore = useAccountState(
+    state => state.speakingIndex.countedSessionCount === 1,
+  );
   const lateResult = useLateResult();
 
   if (draft?.durationSec) {
@@ -76,6 +83,18 @@ export function HomeNotice() {
         tone="warning"
         title={t('streakLost.title')}
         body={t('streakLost.body', { count: streak.longest })}
+      />
+    );
+  }
+  if (isRecorded && isFirstScore && !hasReminder) {
+    return (
+      <Banner
+        icon={Bell}
+        title={t('reminderOffer.title')}
+        action={{
+          label: t('reminderOffer.action'),
+          onPress: () => navigation.navigate('ReminderSettings'),
+        }}
       />
     );
   }

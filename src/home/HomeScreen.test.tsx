@@ -71,6 +71,13 @@ describe('the Today panel', () => {
   });
 });
 
+it('offers the daily reminder after the first score', async () => {
+  await renderHome({ sessions: [createScoredSession()] });
+  expect(
+    screen.getByRole('button', { name: 'Set a daily reminder' }),
+  ).toBeVisible();
+});
+
 it('shows the streak', async () => {
   await renderHome({ sessions: createSessions([12, 13]) });
   expect(screen.getByLabelText('Streak: 2 days')).toBeVisible();

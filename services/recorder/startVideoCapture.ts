@@ -38,7 +38,7 @@ export async function startVideoCapture(
   let requestedReason: EndReason | null = null;
   let hasEnded = false;
 
-  function stop(reason: EndReason): void {
+  function stopCapture(reason: EndReason): void {
     // On iOS all recorders share the output, so a late call would stop the next recording.
     if (requestedReason || hasEnded) {
       return;
@@ -60,5 +60,5 @@ export async function startVideoCapture(
     // Android also reports `stopped` when the camera closes during a recording.
     return requestedReason ?? 'interrupted';
   });
-  return { stop, endReason };
+  return { stop: stopCapture, endReason };
 }

@@ -91,6 +91,7 @@ export function HomeNotice() {
       <Banner
         icon={Bell}
         title={t('reminderOffer.title')}
+        body={t('reminderOffer.body')}
         action={{
           label: t('reminderOffer.action'),
           onPress: () => navigation.navigate('ReminderSettings'),

@@ -14,7 +14,7 @@ const MAX_PITCH_HZ = 600;
 const MIN_CLARITY = 0.8;
 /** A periodic frame below this level is hum or a distant voice. */
 const MIN_VOICED_LEVEL_DB = -30;
-export const SPEECH_LEVEL_QUANTILE = 0.95;
+const SPEECH_LEVEL_QUANTILE = 0.95;
 /** Keeps the level of digital silence finite. */
 const POWER_FLOOR = 1e-10;
 

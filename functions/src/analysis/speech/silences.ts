@@ -3,11 +3,7 @@ import { quantile } from 'simple-statistics';
 import type { TimeRange } from 'domain/feedback';
 import { roundToHundredths } from 'domain/rounding';
 
-import {
-  FRAMES_PER_SEC,
-  measureFrameLevels,
-  SPEECH_LEVEL_QUANTILE,
-} from './frames';
+import { FRAMES_PER_SEC, measureFrameLevels } from './frames';
 import { findRuns } from './runs';
 import { SAMPLE_RATE_HZ } from './SpeechAnalyser';
 
@@ -48,23 +44,13 @@ function flagLongSilences(levels: number[]): boolean[] {
   );
 }
 
-/** Returns whether each frame has sound. The speech level excludes long silences, which would lower it. */
-function flagSounds(levels: number[]): boolean[] {
-  const isLongSilence = flagLongSilences(levels);
-  const activeLevels = levels.filter((_, index) => !isLongSilence[index]);
-  if (activeLevels.length === 0) {
-    return levels.map(() => false);
-  }
-  const speechLevelDb = quantile(activeLevels, SPEECH_LEVEL_QUANTILE);
-  return levels.map(
-    (levelDb, index) =>
-      !isLongSilence[index] && levelDb - speechLevelDb > MAX_SILENCE_LEVEL_DB,
-  );
-}
-
 /** Long silences cost search time and bias the decoder's cepstral mean normalisation. */
 export function shortenSilences(samples: Float32Array): ShortenedAudio {
-  const isSound = flagSounds(measureFrameLevels(samples));
+  const levels = measureFrameLevels(samples);
+  const isLongSilence = flagLongSilences(levels);
+  const isSound = levels.map(
+    (levelDb, index) => levelDb > MAX_SILENCE_LEVEL_DB && !isLongSilence[index],
+  );
   const keptIndexes = [...isSound.keys()].filter(index =>
     isSound
       .slice(
